@@ -1,0 +1,5 @@
+import { createServiceContext } from '@/shared/services/createServiceContext';
+import type { AccountService } from '../types';
+
+export const [AccountServiceContext, useAccountService] =
+  createServiceContext<AccountService>('AccountService');

@@ -1,0 +1,1 @@
+export { AccountServiceContext, useAccountService } from './hooks/useAccountService';

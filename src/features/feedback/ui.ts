@@ -1,0 +1,1 @@
+export { FeedbackServiceContext, useFeedbackService } from './hooks/useFeedbackService';

@@ -1,0 +1,1 @@
+export { NarrationPlayerContext, useNarrationPlayer } from './hooks/useNarrationPlayer';

@@ -1,0 +1,1 @@
+export { DownloadServiceContext, useDownloadService } from './hooks/useDownloadService';

@@ -1,0 +1,1 @@
+export { PlaceServiceContext, usePlaceService } from './hooks/usePlaceService';

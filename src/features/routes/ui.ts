@@ -1,0 +1,1 @@
+export { RouteServiceContext, useRouteService } from './hooks/useRouteService';

@@ -1,0 +1,1 @@
+export { SettingsServiceContext, useSettingsService } from './hooks/useSettingsService';

@@ -1,0 +1,1 @@
+export { SyncQueueContext, useSyncQueue } from './hooks/useSyncQueue';

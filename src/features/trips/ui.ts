@@ -1,0 +1,1 @@
+export { TripServiceContext, useTripService } from './hooks/useTripService';

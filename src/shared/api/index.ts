@@ -1,0 +1,5 @@
+export * from './apiClient';
+export { ApiError, type ApiErrorCode } from './ApiError';
+export type * from './generated/types.gen';
+export * from './generated/zod.gen';
+export * from './sessionStore';

@@ -1,0 +1,13 @@
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// Hermes has no Intl.PluralRules. Removing Node's makes the tests depend on the polyfill too.
+Reflect.deleteProperty(Intl, 'PluralRules');

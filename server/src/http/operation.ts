@@ -8,6 +8,8 @@ import type { ErrorCode } from './errors.ts';
  */
 export type Access = 'public' | 'optional' | 'user' | 'curator';
 
+export type RateLimitName = 'signIn' | 'upload' | 'write';
+
 export interface OperationResponse {
   description: string;
   /** Schema of a JSON body. */
@@ -25,7 +27,7 @@ export interface Operation {
   description?: string;
   access: Access;
   /** Defaults to 'write' for every method but GET. */
-  rateLimit?: 'signIn' | 'upload' | 'write';
+  rateLimit?: RateLimitName;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -43,6 +45,6 @@ export function defineOperations<const Operations extends Record<string, Operati
   return operations;
 }
 
-export function getRateLimitName(operation: Operation): Operation['rateLimit'] {
+export function getRateLimitName(operation: Operation): RateLimitName | undefined {
   return operation.rateLimit ?? (operation.method === 'get' ? undefined : 'write');
 }

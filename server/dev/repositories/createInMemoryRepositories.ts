@@ -1,0 +1,15 @@
+import type { Repositories } from '../../src/repositories.ts';
+import { createInMemoryAccountRepositories } from './inMemoryAccountRepositories.ts';
+import { createInMemoryChallengeRepository } from './inMemoryChallengeRepository.ts';
+import { createInMemoryFeedbackRepository } from './inMemoryFeedbackRepository.ts';
+import { createInMemoryTripRepository } from './inMemoryTripRepository.ts';
+
+export function createInMemoryRepositories(): Repositories {
+  return {
+    ...createInMemoryAccountRepositories(),
+    challenges: createInMemoryChallengeRepository(),
+    trips: createInMemoryTripRepository(),
+    feedback: createInMemoryFeedbackRepository(),
+    checkStorage: () => Promise.resolve(),
+  };
+}

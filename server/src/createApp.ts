@@ -1,0 +1,47 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Services } from './createServices.ts';
+import { registerAccountRoutes } from './features/accounts/accounts.router.ts';
+import { registerFeedbackRoutes } from './features/feedback/feedback.router.ts';
+import { registerHealthRoutes } from './features/health/health.router.ts';
+import { registerTripRoutes } from './features/trips/trips.router.ts';
+import { createApiRouter } from './http/apiRouter.ts';
+import { handleError, handleUnknownPath } from './http/errorHandler.ts';
+import type { RateLimiter } from './http/rateLimiter.ts';
+import { createRequestLogger } from './http/requestLogger.ts';
+import { requireHttps } from './http/requireHttps.ts';
+import type { Logger } from './logger.ts';
+
+interface AppDependencies {
+  services: Services;
+  rateLimiter: RateLimiter;
+  logger: Logger;
+  /** Addresses or subnets of the proxies that terminate TLS, in Express's `trust proxy` syntax. */
+  trustedProxies?: string[];
+}
+
+export function createApp(dependencies: AppDependencies): Express {
+  const { services, rateLimiter, logger, trustedProxies } = dependencies;
+  const app = express();
+
+  app.use(createRequestLogger(logger));
+  // Other origins may embed media: access depends on the bearer header, never on a cookie.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  if (trustedProxies) app.set('trust proxy', trustedProxies).use(requireHttps);
+  app.use(compression());
+
+  const api = createApiRouter(
+    app,
+    (token) => services.sessions.findSessionProfile(token),
+    rateLimiter,
+  );
+  registerAccountRoutes(api, services);
+  registerTripRoutes(api, services.trips);
+  registerFeedbackRoutes(api, services.feedback);
+  registerHealthRoutes(api, services.checkStorage);
+
+  app.use(handleUnknownPath);
+  app.use(handleError);
+  return app;
+}

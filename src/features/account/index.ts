@@ -1,1 +1,2 @@
+export { createAccountService } from './services/account.service';
 export type * from './types';

@@ -1,1 +1,3 @@
-export { AccountServiceContext, useAccountService } from './hooks/useAccountService';
+export { AccountServiceContext } from './hooks/useAccountService';
+export { useProfile } from './hooks/useProfile';
+export { useRequireSignIn } from './hooks/useRequireSignIn';

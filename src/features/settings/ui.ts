@@ -1,1 +1,3 @@
-export { SettingsServiceContext, useSettingsService } from './hooks/useSettingsService';
+export { useSettings } from './hooks/useSettings';
+export { SettingsServiceContext } from './hooks/useSettingsService';
+export { useUpdateSettings } from './hooks/useUpdateSettings';

@@ -78,7 +78,10 @@ export function createApiClient(
       return parseBody(response.data);
     } catch (error) {
       const apiError = toApiError(error);
-      if (apiError.status === 401 && sessionToken === sessionStore.getState().sessionToken) {
+      if (
+        apiError.code === 'unauthenticated' &&
+        sessionToken === sessionStore.getState().sessionToken
+      ) {
         sessionStore.setState({ sessionToken: null });
       }
       throw apiError;

@@ -1,1 +1,0 @@
-export { FeedbackServiceContext, useFeedbackService } from './hooks/useFeedbackService';

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../design/tokens';
+import { AppButton, type AppButtonProps } from './AppButton';
+import { AppText } from './AppText';
+import { ModalSheet } from './ModalSheet';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmAction: AppButtonProps;
+  cancelLabel?: string;
+  onCancel: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmAction,
+  cancelLabel,
+  onCancel,
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ModalSheet title={title} hasCloseButton={false} onClose={onCancel}>
+      <AppText color="textSecondary" style={styles.message}>
+        {message}
+      </AppText>
+      <AppButton {...confirmAction} />
+      <AppButton
+        label={cancelLabel ?? t('actions.cancel')}
+        tone="neutral"
+        size={confirmAction.size}
+        onPress={onCancel}
+      />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.sm } });

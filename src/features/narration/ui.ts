@@ -1,1 +1,2 @@
 export { NarrationPlayerContext, useNarrationPlayer } from './hooks/useNarrationPlayer';
+export { usePlacePreview } from './hooks/usePlacePreview';

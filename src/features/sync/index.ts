@@ -1,1 +1,2 @@
+export { createSyncQueue } from './services/syncQueue.service';
 export type * from './types';

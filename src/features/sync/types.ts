@@ -2,14 +2,17 @@ import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient, ApiError, ApiErrorCode } from '@/shared/api';
 
-export type SyncKind =
-  | 'saveTrip'
-  | 'deleteTrip'
-  | 'saveRoute'
-  | 'deleteRoute'
-  | 'submitPlace'
-  | 'sendFeedback'
-  | 'updateProfile';
+export const SYNC_KINDS = [
+  'saveTrip',
+  'deleteTrip',
+  'saveRoute',
+  'deleteRoute',
+  'submitPlace',
+  'sendFeedback',
+  'updateProfile',
+] as const;
+
+export type SyncKind = (typeof SYNC_KINDS)[number];
 
 export interface SyncRequest<Payload = unknown> {
   kind: SyncKind;
@@ -49,6 +52,8 @@ export interface SyncQueue {
   restoreState(): Promise<void>;
   /** Call once every feature has restored its state, because handlers read that state. */
   startProcessing(): void;
+  /** Replaces the retry timer while Android freezes it. Call on tour events; the cost is constant. */
+  sendOverdueItems(): void;
   registerHandler<Payload>(kind: SyncKind, handler: SyncHandler<Payload>): void;
   /** Resolves when the item is stored. `accountId` defaults to the current account. */
   enqueueItem(request: SyncRequest, accountId?: string | null): Promise<void>;

@@ -12,7 +12,7 @@ interface PlaybackRecord {
 export interface RecordingAudioPlayer extends AudioPlayer {
   /** Every playback, including chimes and silences, oldest first. */
   playbacks: PlaybackRecord[];
-  /** URIs of the clips whose position advanced, oldest first. */
+  /** URIs of the clips whose position advanced, oldest first. A resumed clip is listed once. */
   getPlayedUris(): string[];
   /** The number of sounds that are playing at this moment. */
   getPlayingCount(): number;
@@ -31,7 +31,7 @@ export function recordPlaybacks(player: AudioPlayer, clock: Clock): RecordingAud
     getPlayingCount: () => [...focusHolders].filter(({ state }) => state === 'playing').length,
     getPlayedUris: () =>
       playbacks.flatMap(({ source, positionS }) =>
-        source.kind === 'uri' && positionS > 0 ? [source.uri] : [],
+        source.kind === 'uri' && !source.startPositionS && positionS > 0 ? [source.uri] : [],
       ),
 
     createPlayback(source, listener) {

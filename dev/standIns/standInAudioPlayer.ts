@@ -30,17 +30,23 @@ export interface StandInAudioPlayer extends RecordingAudioPlayer {
 
 interface TimedPlaybackOptions {
   clock: Clock;
+  source: AudioSource;
   durationS: number;
   fault: PlaybackFault | null;
 }
 
+export function getStartPositionS(source: AudioSource): number {
+  return source.kind === 'uri' ? (source.startPositionS ?? 0) : 0;
+}
+
 /** A soundless playback that reports progress as `clock` advances. */
 export function createTimedPlayback(
-  { clock, durationS, fault }: TimedPlaybackOptions,
+  { clock, source, durationS, fault }: TimedPlaybackOptions,
   listener: (event: PlaybackEvent) => void,
 ): AudioPlayback {
   const endPositionS = fault === 'stalls' ? durationS / 2 : durationS;
-  let positionS = 0;
+  let positionS = getStartPositionS(source);
+  let hasEnded = false;
   let cancelInterval: CancelTimer | undefined;
 
   function stopProgress(): void {
@@ -57,6 +63,7 @@ export function createTimedPlayback(
     positionS = Math.min(endPositionS, positionS + PROGRESS_INTERVAL_MS / 1000);
     listener({ type: 'progress', positionS, durationS });
     if (positionS < endPositionS) return;
+    hasEnded = true;
     stopProgress();
     if (!fault) listener({ type: 'finished' });
   }
@@ -65,13 +72,13 @@ export function createTimedPlayback(
     pause: stopProgress,
     release: stopProgress,
     play() {
-      if (fault === 'neverStarts' || (positionS > 0 && positionS >= endPositionS)) return;
+      if (fault === 'neverStarts' || hasEnded) return;
       cancelInterval ??= clock.startInterval(reportProgress, PROGRESS_INTERVAL_MS);
     },
   };
 }
 
-export function isSourceUnreachable(source: AudioSource, networkMonitor: NetworkMonitor): boolean {
+function isSourceUnreachable(source: AudioSource, networkMonitor: NetworkMonitor): boolean {
   return source.kind === 'uri' && source.uri.startsWith('http') && !networkMonitor.isOnline();
 }
 
@@ -92,7 +99,7 @@ export function createStandInAudioPlayer(
       const fault = isSourceUnreachable(source, networkMonitor)
         ? 'failsToLoad'
         : selectFault(source);
-      return createTimedPlayback({ clock, durationS, fault }, listener);
+      return createTimedPlayback({ clock, source, durationS, fault }, listener);
     },
   };
 

@@ -1,5 +1,5 @@
 export type AudioSource =
-  | { kind: 'uri'; uri: string; headers?: Record<string, string> }
+  | { kind: 'uri'; uri: string; headers?: Record<string, string>; startPositionS?: number }
   /** Bundled sounds. `silence` lasts long enough to wake Bluetooth headphones. */
   | { kind: 'chime' }
   | { kind: 'silence' };

@@ -1,1 +1,2 @@
+export { createPlaceService } from './services/place.service';
 export type * from './types';

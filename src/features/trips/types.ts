@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { LatLon } from '@/platform';
+import type { GpxFile, LatLon } from '@/platform';
 import type { Trip } from '@/shared/api';
 
 export interface TrackPoint extends LatLon {
@@ -23,6 +23,8 @@ export interface LocalTrip extends Omit<Trip, 'ownerId' | 'trackPath'> {
 export interface TripState {
   /** Trips visible to the current account or guest, newest first. */
   trips: LocalTrip[];
+  /** Trips without an owner. A signed-in user sees them only after `adoptGuestTrips`. */
+  guestTripCount: number;
 }
 
 export interface TripService {
@@ -34,7 +36,16 @@ export interface TripService {
   loadTrack(tripId: string): Promise<TrackPoint[]>;
   /** Deletes the track of a discarded tour. */
   deleteTrack(tripId: string): Promise<void>;
-  /** Stores the trip and queues it for its owner. Idempotent by `trip.id`. */
+  /**
+   * Stores the trip, with `previewPolylines` derived from its track, and queues it for its owner.
+   * Idempotent by `trip.id`.
+   */
   saveTrip(trip: LocalTrip): Promise<void>;
+  deleteTrip(trip: LocalTrip): Promise<void>;
+  /** Applies other devices' changes. Rejects with `ApiError`; does nothing without a session. */
+  refreshTrips(): Promise<void>;
+  /** Gives the guest's trips to the current account and queues them. */
+  adoptGuestTrips(): Promise<void>;
+  exportGpx(trip: LocalTrip): Promise<GpxFile>;
   deleteAccountData(accountId: string): Promise<void>;
 }

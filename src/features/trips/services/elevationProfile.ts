@@ -1,0 +1,69 @@
+import { measureDistanceM } from '@/shared/geo';
+import type { TrackPoint } from '../types';
+
+/** GPS elevation is noisy, so the points of each stretch of this length are averaged. */
+const SAMPLE_LENGTH_M = 50;
+/** A smaller change of direction counts as noise, not as a climb or a descent. */
+const MIN_CLIMB_M = 7;
+
+export interface ElevationSample {
+  distanceM: number;
+  elevationM: number;
+}
+
+export interface ElevationProfile {
+  samples: ElevationSample[];
+  minElevationM: number;
+  maxElevationM: number;
+  ascentM: number;
+  descentM: number;
+}
+
+function sampleElevations(points: readonly TrackPoint[]): ElevationSample[] {
+  const sumByIndex = new Map<number, { elevationSumM: number; pointCount: number }>();
+  let distanceM = 0;
+  let previousPoint: TrackPoint | undefined;
+  for (const point of points) {
+    if (previousPoint && !point.isAfterGap) distanceM += measureDistanceM(previousPoint, point);
+    previousPoint = point;
+    if (point.ele === null) continue;
+    const index = Math.round(distanceM / SAMPLE_LENGTH_M);
+    const sum = sumByIndex.get(index) ?? { elevationSumM: 0, pointCount: 0 };
+    sum.elevationSumM += point.ele;
+    sum.pointCount += 1;
+    sumByIndex.set(index, sum);
+  }
+  return [...sumByIndex].map(([index, { elevationSumM, pointCount }]) => ({
+    distanceM: index * SAMPLE_LENGTH_M,
+    elevationM: elevationSumM / pointCount,
+  }));
+}
+
+function sumAscentM(elevationsM: readonly number[]): number {
+  let ascentM = 0;
+  let isClimbing = false;
+  // The highest elevation of the current climb, or the lowest one since the last climb.
+  let extremeM = elevationsM[0] ?? 0;
+  for (const elevationM of elevationsM) {
+    const changeM = elevationM - extremeM;
+    if (Math.abs(changeM) >= MIN_CLIMB_M) isClimbing = changeM > 0;
+    if (isClimbing !== changeM > 0) continue;
+    extremeM = elevationM;
+    if (isClimbing) ascentM += changeM;
+  }
+  return ascentM;
+}
+
+/** Null when the track has too little elevation data to draw. */
+export function createElevationProfile(points: readonly TrackPoint[]): ElevationProfile | null {
+  const samples = sampleElevations(points);
+  if (samples.length < 2) return null;
+  const elevationsM = samples.map(({ elevationM }) => elevationM);
+  return {
+    samples,
+    minElevationM: elevationsM.reduce((minM, elevationM) => Math.min(minM, elevationM)),
+    maxElevationM: elevationsM.reduce((maxM, elevationM) => Math.max(maxM, elevationM)),
+    ascentM: sumAscentM(elevationsM),
+    descentM: sumAscentM(elevationsM.map((elevationM) => -elevationM)),
+  };
+}

@@ -7,6 +7,7 @@ import { startListening, waitForShutdownSignal } from '../src/http/serverLifecyc
 import { createLogger } from '../src/logger.ts';
 import { startMaintenance } from '../src/maintenance.ts';
 import { runCommand } from '../src/runCommand.ts';
+import { openDevCatalogResources } from './catalogResources.ts';
 import { loadDevConfig } from './config.ts';
 import { createDevApp } from './createDevApp.ts';
 import { createMailLog } from './mailLog.ts';
@@ -32,6 +33,7 @@ await runCommand(async () => {
 
   const mailLog = createMailLog((mail) => console.log(`\nMail to ${mail.to}\n${mail.text}\n`));
   const services = createServices({
+    ...(await openDevCatalogResources(config.SAMPLE_DATA_DIR, storage.mediaDirectory)),
     repositories: exemptCuratorFromMailLimit(storage.repositories),
     mailer: mailLog,
     appleClient: null,

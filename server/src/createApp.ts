@@ -1,6 +1,7 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { registerCatalogRoutes } from './catalog/catalogRoutes.ts';
 import type { Services } from './createServices.ts';
 import { registerAccountRoutes } from './features/accounts/accounts.router.ts';
 import { registerFeedbackRoutes } from './features/feedback/feedback.router.ts';
@@ -36,6 +37,7 @@ export function createApp(dependencies: AppDependencies): Express {
     (token) => services.sessions.findSessionProfile(token),
     rateLimiter,
   );
+  registerCatalogRoutes(api, services);
   registerAccountRoutes(api, services);
   registerTripRoutes(api, services.trips);
   registerFeedbackRoutes(api, services.feedback);

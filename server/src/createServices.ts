@@ -1,3 +1,8 @@
+import {
+  createCatalogServices,
+  type CatalogResources,
+  type CatalogServices,
+} from './catalog/catalogServices.ts';
 import type { Clock } from './clock.ts';
 import type { AccountServices } from './features/accounts/accounts.router.ts';
 import type { AppleClient } from './features/accounts/appleClient.ts';
@@ -16,7 +21,7 @@ import type { Mailer } from './mail/mailer.ts';
 import type { Repositories } from './repositories.ts';
 
 /** Everything in which the production entry, the dev entry and tests differ. */
-export interface ServiceDependencies {
+export interface ServiceDependencies extends CatalogResources {
   repositories: Repositories;
   mailer: Mailer;
   appleClient: AppleClient | null;
@@ -25,7 +30,7 @@ export interface ServiceDependencies {
   publicBaseUrl: string;
 }
 
-export interface Services extends AccountServices {
+export interface Services extends AccountServices, CatalogServices {
   trips: TripService;
   feedback: FeedbackService;
   checkStorage: () => Promise<void>;
@@ -49,27 +54,33 @@ function createSignInServices(
 export function createServices(dependencies: ServiceDependencies): Services {
   const { repositories, clock, logger } = dependencies;
   const signInServices = createSignInServices(dependencies);
+  const catalog = createCatalogServices(dependencies);
 
   return {
     ...signInServices,
+    ...catalog,
     trips: createTripService({
       trips: repositories.trips,
-      assertOwnTrack: () => Promise.resolve(),
-      deleteTrack: () => Promise.resolve(),
+      async assertOwnTrack(ownerId, path) {
+        await catalog.media.resolveReference(path, 'track', { ownerId });
+      },
+      deleteTrack: (path) => catalog.mediaCleanup.deleteIfUnreferenced(path),
     }),
     feedback: createFeedbackService({
       repository: repositories.feedback,
-      findPlaceName: () => Promise.resolve(null),
+      findPlaceName: async (id, caller) =>
+        (await catalog.places.findPlace(id, caller))?.name ?? null,
       clock,
     }),
     deletion: createDeletionService({
       profiles: repositories.profiles,
       sessions: repositories.sessions,
-      revokeShareLinks: () => Promise.resolve(),
+      revokeShareLinks: (profileId) => repositories.routes.clearShareTokensOfOwner(profileId),
       revokeAppleTokens: (profileId) => signInServices.appleSignIn.revokeTokens(profileId),
       async eraseUserData(profileId) {
         await repositories.trips.deleteTripsByOwner(profileId);
         await repositories.feedback.deleteFeedbackByUser(profileId);
+        await catalog.eraseCatalogData(profileId);
       },
       clock,
       logger,

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createServer as createHttpServer, type Server } from 'node:http';
 import { createServer as createHttpsServer } from 'node:https';
+import { openCatalogResources } from './catalog/catalogResources.ts';
 import { systemClock } from './clock.ts';
 import { parseConfig, productionConfigSchema, type ProductionConfig } from './config.ts';
 import { createApp } from './createApp.ts';
@@ -43,6 +44,7 @@ await runCommand(async () => {
   const appliedMigrations = await migrateDatabase(database);
 
   const services = createServices({
+    ...(await openCatalogResources(config)),
     repositories: createPostgresRepositories(database),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     appleClient: await loadAppleClient(config),

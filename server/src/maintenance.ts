@@ -11,6 +11,7 @@ export async function runMaintenance(services: Services, logger: Logger): Promis
     deleteExpiredSessions: () => services.sessions.deleteExpiredSessions(),
     deleteOldChallenges: () => services.magicLink.deleteOldChallenges(),
     deleteExpiredNonces: () => services.appleSignIn.deleteExpiredNonces(),
+    deleteUnreferencedUploads: () => services.mediaCleanup.deleteUnreferencedUploads(),
   };
   for (const [jobName, runJob] of Object.entries(jobs)) {
     try {

@@ -1,3 +1,7 @@
+import {
+  createPostgresCatalogRepositories,
+  type CatalogRepositories,
+} from './catalog/catalogRepositories.ts';
 import { pingDatabase, type Database } from './database/database.ts';
 import {
   createPostgresChallengeRepository,
@@ -20,7 +24,7 @@ import {
   type TripRepository,
 } from './features/trips/trips.repository.ts';
 
-export interface Repositories {
+export interface Repositories extends CatalogRepositories {
   profiles: ProfileRepository;
   sessions: SessionRepository;
   challenges: ChallengeRepository;
@@ -32,6 +36,7 @@ export interface Repositories {
 
 export function createPostgresRepositories(database: Database): Repositories {
   return {
+    ...createPostgresCatalogRepositories(database),
     profiles: createPostgresProfileRepository(database),
     sessions: createPostgresSessionRepository(database),
     challenges: createPostgresChallengeRepository(database),

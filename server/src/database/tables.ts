@@ -2,9 +2,10 @@ import type { Generated, JSONColumnType } from 'kysely';
 import type { Profile } from '../features/accounts/accounts.schema.ts';
 import type { Feedback } from '../features/feedback/feedback.schema.ts';
 import type { Trip } from '../features/trips/trips.schema.ts';
+import type { CatalogTables } from './catalogTables.ts';
 
 /** The tables as queries see them: names in camel case, timestamps as ISO strings. */
-export interface Tables {
+export interface Tables extends CatalogTables {
   profiles: Profile;
   identities: {
     provider: 'email' | 'apple';

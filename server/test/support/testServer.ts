@@ -7,6 +7,7 @@ import { beforeAll } from 'vitest';
 import { createMailLog } from '../../dev/mailLog.ts';
 import { createApp } from '../../src/createApp.ts';
 import { createServices } from '../../src/createServices.ts';
+import { createDiskMediaStore } from '../../src/features/media/mediaStore.ts';
 import { createRateLimiter } from '../../src/http/rateLimiter.ts';
 import { closeServer, startListening } from '../../src/http/serverLifecycle.ts';
 import { createLogger } from '../../src/logger.ts';
@@ -41,6 +42,9 @@ export async function startTestServer(overrides = {}) {
   const dependencies = {
     repositories: createPostgresRepositories(database),
     rateLimiter: createRateLimiter(pool, overrides.rateLimits),
+    mediaStore: createDiskMediaStore(mediaDirectory),
+    tileSource: { attribution: '', minZoom: 0, maxZoom: 15, getTile: async () => null },
+    legRouter: null,
     mailer: mailLog,
     appleClient: null,
     clock: createTestClock(),

@@ -21,9 +21,10 @@ export interface TileFeatures {
 }
 
 const STREET_KINDS = new Set<unknown>(['highway', 'major_road', 'minor_road', 'path', 'other']);
-/** The basemap schema also files named fields and single farms under the kind `locality`. */
+/** The basemap schema also files fields, hamlets and farms under the kind `locality`. */
 const NON_SETTLEMENT_KIND_DETAILS = new Set<unknown>([
   'locality',
+  'hamlet',
   'farm',
   'isolated_dwelling',
   'allotments',
@@ -41,7 +42,9 @@ export async function readTileFeatures(
   const vectorTile = new VectorTile(new PbfReader(await gunzipAsync(compressedTile)));
   return {
     streets: listNamedFeatures(vectorTile, 'roads').flatMap((road) => toStreets(road, tile)),
-    localities: listNamedFeatures(vectorTile, 'places').flatMap((place) => toLocalities(place, tile)),
+    localities: listNamedFeatures(vectorTile, 'places').flatMap((place) =>
+      toLocalities(place, tile),
+    ),
   };
 }
 
@@ -66,7 +69,9 @@ function toLocalities(feature: VectorTileFeature, { x, y, z }: TileCoordinates):
   if (kind !== 'locality' || NON_SETTLEMENT_KIND_DETAILS.has(kindDetail)) return [];
   const { geometry } = feature.toGeoJSON(x, y, z);
   if (geometry.type !== 'Point') return [];
-  return [{ ...toCoordinates(geometry.coordinates), name: String(name), population: Number(population) }];
+  return [
+    { ...toCoordinates(geometry.coordinates), name: String(name), population: Number(population) },
+  ];
 }
 
 function toCoordinates([lon = NaN, lat = NaN]: number[]): Coordinates {

@@ -37,12 +37,12 @@ export const mapOperations = defineOperations({
     method: 'get',
     path: '/map/glyphs/:fontstack/:range',
     summary: 'Get a range of glyphs',
+    description: 'Every font stack is drawn in Noto Sans. A range without glyphs is an empty set.',
     access: 'public',
     params: z.object({
       fontstack: createTextSchema(1, 200),
       range: z.string().regex(/^\d{1,5}-\d{1,5}(\.pbf)?$/),
     }),
     responses: { 200: { description: 'The glyphs.', contentType: 'application/x-protobuf' } },
-    errorCodes: ['not_found'],
   },
 });

@@ -27,7 +27,10 @@ export async function openPmtilesTileSource(archivePath: string): Promise<Pmtile
   }
 }
 
-async function readArchive(archivePath: string, fileHandle: FileHandle): Promise<PmtilesTileSource> {
+async function readArchive(
+  archivePath: string,
+  fileHandle: FileHandle,
+): Promise<PmtilesTileSource> {
   const source: Source = {
     getKey: () => archivePath,
     async getBytes(offset, length) {
@@ -40,7 +43,9 @@ async function readArchive(archivePath: string, fileHandle: FileHandle): Promise
   const archive = new PMTiles(source, directoryCache);
   const { tileType, tileCompression, minZoom, maxZoom } = await archive.getHeader();
   if (tileType !== TileType.Mvt || tileCompression !== Compression.Gzip) {
-    throw new Error(`tileType=${TileType[tileType]}, tileCompression=${Compression[tileCompression]}`);
+    throw new Error(
+      `tileType=${TileType[tileType]}, tileCompression=${Compression[tileCompression]}`,
+    );
   }
   const { attribution } = metadataSchema.parse(await archive.getMetadata());
 

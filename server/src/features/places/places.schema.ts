@@ -22,6 +22,7 @@ const creditSchema = createTextSchema(0, 500).nullable();
 export const placeCategorySchema = z
   .enum(['monument', 'nature', 'city', 'other'])
   .meta({ id: 'PlaceCategory' });
+export type PlaceCategory = z.infer<typeof placeCategorySchema>;
 
 const placeTranslationSchema = z
   .object({
@@ -89,7 +90,7 @@ const placeFieldsSchema = z.object({
   textCredit: creditSchema.optional(),
 });
 
-const createPlaceRequestSchema = placeFieldsSchema
+export const createPlaceRequestSchema = placeFieldsSchema
   .extend({ id: idSchema, isDuplicateConfirmed: z.boolean().optional() })
   .meta({ id: 'CreatePlaceRequest' });
 export type CreatePlaceRequest = z.infer<typeof createPlaceRequestSchema>;
@@ -120,7 +121,14 @@ const bboxQuerySchema = z
         'Expected west <= east and south <= north',
       ),
   )
+  .transform(([west, south, east, north]) => ({ west, south, east, north }))
   .meta({ description: 'west,south,east,north', examples: ['19.9,50.0,20.0,50.1'] });
+
+const categoriesQuerySchema = z
+  .string()
+  .transform((text) => text.split(','))
+  .pipe(z.array(placeCategorySchema))
+  .meta({ description: 'Comma-separated. Defaults to all.', examples: ['monument,nature'] });
 
 const placeListResponse = {
   description: 'A page of places.',
@@ -142,13 +150,21 @@ export const placeOperations = defineOperations({
     method: 'get',
     path: '/places/clusters',
     summary: 'Count the published places by grid cell, for a zoomed-out map',
+    description:
+      'A cell is about 64 pixels wide at `zoom`, down to 750 m at zoom 12. ' +
+      'The grid is coarser where the bounding box would span over 1,024 cells.',
     access: 'public',
-    query: z.object({ bbox: bboxQuerySchema, zoom: z.coerce.number().min(0).max(24) }),
+    query: z.object({
+      bbox: bboxQuerySchema,
+      zoom: z.coerce.number().min(0).max(24),
+      categories: categoriesQuerySchema.optional(),
+    }),
     responses: {
       200: {
         description: 'All clusters in the bounding box.',
         schema: createListSchema('PlaceClusterList', placeClusterSchema),
       },
+      304: { description: 'The ETag is current.' },
     },
   },
   searchPlaces: {

@@ -74,6 +74,7 @@ const routeLegInputSchema = z
     id: 'RouteLegInput',
     description: '`source` defaults to imported. A leg from a response may be sent back as is.',
   });
+export type RouteLegInput = z.infer<typeof routeLegInputSchema>;
 
 const routeFieldsSchema = z.object({
   name: nameSchema,
@@ -96,6 +97,7 @@ const routeFieldsSchema = z.object({
   coverCredit: createTextSchema(0, 500).nullish(),
   isCurated: z.boolean().optional().describe('Only a curator may set it.'),
 });
+export type RouteFields = z.infer<typeof routeFieldsSchema>;
 
 const createRouteRequestSchema = routeFieldsSchema
   .extend({
@@ -159,7 +161,10 @@ export const routeOperations = defineOperations({
     method: 'put',
     path: '/routes/:id',
     summary: 'Replace a route',
-    description: 'A stale `updatedAt` is a conflict, unless the content equals what is stored.',
+    description:
+      'A stale `updatedAt` is a conflict, unless the content equals what is stored. ' +
+      'Omitted fields keep their values, except `translations` after a rename, and ' +
+      '`startLeg` or `endLeg` once its stop has changed.',
     access: 'user',
     params: idParamsSchema,
     body: updateRouteRequestSchema,

@@ -45,7 +45,10 @@ async function runBuildSteps(options: RoutingGraphOptions): Promise<void> {
   };
   const stepArguments = ['--inline-config', JSON.stringify(config), resolve(osmExtractPath)];
   // The executables run directly, because the CLI exits with 0 when a signal kills its child.
-  const { stdout } = await promisify(execFile)(process.execPath, [VALHALLA_CLI_PATH, 'print_bin_path']);
+  const { stdout } = await promisify(execFile)(process.execPath, [
+    VALHALLA_CLI_PATH,
+    'print_bin_path',
+  ]);
   // National borders come first: they select each country's access rules for paths.
   for (const executableName of ['valhalla_build_admins', 'valhalla_build_tiles']) {
     await runExecutable(join(stdout.trim(), executableName), stepArguments, isVerbose);
@@ -55,9 +58,13 @@ async function runBuildSteps(options: RoutingGraphOptions): Promise<void> {
 
 async function runExecutable(path: string, args: string[], isVerbose: boolean): Promise<void> {
   const child = spawn(path, args, { stdio: isVerbose ? 'inherit' : 'ignore' });
-  await once(child, 'close');
+  const killChild = (): void => void child.kill();
+  process.once('exit', killChild);
+  await once(child, 'close').finally(() => process.off('exit', killChild));
   if (child.exitCode !== 0) {
     const { exitCode, signalCode } = child;
-    throw new Error(`${basename(path)} failed: exitCode=${String(exitCode)}, signal=${String(signalCode)}`);
+    throw new Error(
+      `${basename(path)} failed: exitCode=${String(exitCode)}, signal=${String(signalCode)}`,
+    );
   }
 }

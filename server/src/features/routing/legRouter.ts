@@ -1,9 +1,10 @@
 import type { Coordinates } from '../../geo/coordinates.ts';
+import type { TravelMode } from '../../http/common.schema.ts';
 
 export interface PathRequest {
   from: Coordinates;
   to: Coordinates;
-  mode: 'walk' | 'bike';
+  mode: TravelMode;
 }
 
 export interface LegRouter {

@@ -1,10 +1,10 @@
 import { readdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import polyline from '@mapbox/polyline';
 import type { Actor } from '@valhallajs/valhallajs';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { measureDistanceM, type Coordinates } from '../../geo/coordinates.ts';
+import { decodePolyline } from '../../geo/polyline.ts';
 import type { LegRouter, PathRequest } from './legRouter.ts';
 // Output of `valhalla build_config`, without sockets and motor vehicles. The engine has no defaults.
 import valhallaDefaults from './valhallaDefaults.json' with { type: 'json' };
@@ -57,7 +57,8 @@ export async function openValhallaLegRouter(graphDirectory: string): Promise<Leg
 async function findPathWithoutDetour(actor: Actor, request: PathRequest): Promise<Path | null> {
   const preferredPath = await queryPath(actor, request, { shortest: false });
   const isShortBikeLeg =
-    request.mode === 'bike' && measureDistanceM(request.from, request.to) <= SHORT_LEG_MAX_DISTANCE_M;
+    request.mode === 'bike' &&
+    measureDistanceM(request.from, request.to) <= SHORT_LEG_MAX_DISTANCE_M;
   if (!preferredPath || !isShortBikeLeg) return preferredPath;
   const shortestPath = await queryPath(actor, request, { shortest: true });
   return shortestPath && preferredPath.lengthKm > shortestPath.lengthKm * MAX_DETOUR_RATIO
@@ -73,14 +74,18 @@ async function queryPath(
   const costing = mode === 'bike' ? 'bicycle' : 'pedestrian';
   try {
     const response = await actor.route({
-      locations: [from, to].map(({ lat, lon }) => ({ lat, lon, search_cutoff: MAX_SNAP_DISTANCE_M })),
+      locations: [from, to].map(({ lat, lon }) => ({
+        lat,
+        lon,
+        search_cutoff: MAX_SNAP_DISTANCE_M,
+      })),
       costing,
       costing_options: { [costing]: costingOptions },
       directions_type: 'none',
     });
     const { legs, summary } = routeResponseSchema.parse(response).trip;
-    const positions = polyline.decode(legs[0].shape, VALHALLA_POLYLINE_PRECISION);
-    return { points: positions.map(([lat, lon]) => ({ lat, lon })), lengthKm: summary.length };
+    const points = decodePolyline(legs[0].shape, VALHALLA_POLYLINE_PRECISION);
+    return { points, lengthKm: summary.length };
   } catch (error) {
     if (noPathErrorSchema.safeParse(error).success) return null;
     throw error;

@@ -1,2 +1,4 @@
 export { createPlaceService } from './services/place.service';
+export { createPlaceFieldSchemas, MAX_DESCRIPTION_LENGTH } from './services/placeForm';
+export { matchesCategories } from './services/placeQueries';
 export type * from './types';

@@ -81,7 +81,7 @@ export interface PlaceService {
   /** Asks the server and updates the cache. Null if it is withdrawn; rejects without an answer. */
   refreshPlace(placeId: string): Promise<Place | null>;
   /** Loads every stored cell into memory, for a lookup that the server cannot answer. */
-  restoreAllCells(): Promise<void>;
+  restoreAllCells(): Promise<CellId[]>;
   /** Nearest first. */
   findPlacesWithin(center: LatLon, radiusM: number): NearbyPlace[];
   findNearestPlace(

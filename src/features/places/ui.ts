@@ -1,1 +1,12 @@
+export { CategoryLabel } from './components/CategoryLabel';
+export { CategoryTiles } from './components/CategoryTiles';
+export { DirectionArrow } from './components/DirectionArrow';
+export { PhotoPicker } from './components/PhotoPicker';
+export { PinMap } from './components/PinMap';
+export { PlaceImage } from './components/PlaceImage';
+export { createSelectedPinOverlay } from './components/placeOverlays';
+export { PlaceRow } from './components/PlaceRow';
+export { usePlaceOverlays } from './hooks/usePlaceOverlays';
+export { usePlaceQuery } from './hooks/usePlaceQuery';
+export { usePlaceSearch } from './hooks/usePlaceSearch';
 export { PlaceServiceContext, usePlaceService } from './hooks/usePlaceService';

@@ -47,13 +47,22 @@ export function createCatalog(dependencies: CatalogDependencies): Catalog {
     if (formerCellId !== getCellId(place)) await replacePlace(formerCellId, place.id);
   }
 
+  /** Includes earlier search results, so that the list does not shrink between keystrokes. */
+  function findLoadedMatches(query: string): Place[] {
+    if (!query) return [];
+    const otherPlaces = [...unindexedPlaces.values()].filter(({ id }) => !index.findPlace(id));
+    return filterByName(index.listPlaces().concat(otherPlaces), query);
+  }
+
   return {
     restoreCells,
     refreshCells,
     findPlace: (placeId) => index.findPlace(placeId) ?? unindexedPlaces.get(placeId),
 
     async restoreAllCells() {
-      await restoreCells(await repository.cells.listKeys());
+      const cellIds = await repository.cells.listKeys();
+      await restoreCells(cellIds);
+      return cellIds;
     },
 
     async savePlace(place) {
@@ -72,8 +81,7 @@ export function createCatalog(dependencies: CatalogDependencies): Catalog {
       await replacePlace(getCellId(place), place.id);
     },
 
-    searchLoadedPlaces: (query, near) =>
-      rankMatches(filterByName(index.listPlaces(), query), query, near),
+    searchLoadedPlaces: (query, near) => rankMatches(findLoadedMatches(query), query, near),
 
     async searchPlaces(query, near, signal) {
       // Two decimals (about 1 km) are enough for ranking and do not reveal the exact position.

@@ -14,6 +14,10 @@ interface ClusterDependencies extends Pick<CoreServices, 'adapters' | 'apiClient
   onOverviewFetch(): void;
 }
 
+export function isOverviewZoom(zoom: number): boolean {
+  return Math.floor(zoom) <= OVERVIEW_ZOOM;
+}
+
 function getFilterKey(categories: readonly PlaceCategory[]): string {
   return [...categories].sort().join('-') || 'all';
 }
@@ -66,11 +70,9 @@ export function createClusterService({
     },
 
     fetchClusters(query) {
-      const zoom = Math.floor(query.zoom);
+      if (isOverviewZoom(query.zoom)) return fetchOverview(query.categories);
       // One level finer than the view, because the map merges neighbouring clusters itself.
-      return zoom > OVERVIEW_ZOOM
-        ? requestClusters({ ...query, zoom: zoom + 1 })
-        : fetchOverview(query.categories);
+      return requestClusters({ ...query, zoom: Math.floor(query.zoom) + 1 });
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { LatLon } from '@/platform';
-import type { Place } from '@/shared/api';
+import type { Place, PlaceCategory } from '@/shared/api';
 import { createBounds, isWithinBounds } from '@/shared/geo';
 import type { NearbyPlace, OwnPlace, PlaceService } from '../types';
 import { getCellId } from './cellGrid';
@@ -12,6 +12,11 @@ export function selectPendingPlaces(ownPlaces: OwnPlace[]): Place[] {
       ({ place, submission }) => place.status === 'pending' && submission?.status !== 'failed',
     )
     .map(({ place }) => place);
+}
+
+/** An empty filter matches every category. */
+export function matchesCategories(place: Place, categories: readonly PlaceCategory[]): boolean {
+  return categories.length === 0 || categories.includes(place.category);
 }
 
 function sortWithinRadius(places: Place[], center: LatLon, radiusM: number): NearbyPlace[] {

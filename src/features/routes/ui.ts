@@ -1,1 +1,2 @@
 export { RouteServiceContext, useRouteService } from './hooks/useRouteService';
+export { createRouteLineOverlays } from './components/routeOverlays';

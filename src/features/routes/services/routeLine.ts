@@ -1,6 +1,6 @@
 import type { LatLon } from '@/platform';
 import type { Route, RouteLeg } from '@/shared/api';
-import { decodePolyline } from '@/shared/geo';
+import { decodePolyline, encodePolyline, measureLineLengthM } from '@/shared/geo';
 
 export type RouteGeometry = Pick<Route, 'startLeg' | 'legs' | 'endLeg'>;
 
@@ -12,4 +12,25 @@ export function listRouteLegs({ startLeg, legs, endLeg }: RouteGeometry): RouteL
 /** The route's full line. Decodes on every call. */
 export function decodeRouteLine(route: RouteGeometry): LatLon[] {
   return listRouteLegs(route).flatMap((leg) => decodePolyline(leg.polyline));
+}
+
+/** For each stop, the distance along the route from its start. */
+export function listStopDistancesM({ startLeg, legs }: RouteGeometry): number[] {
+  let distanceM = 0;
+  return [startLeg, ...legs].map((leg) => (distanceM += leg?.distanceM ?? 0));
+}
+
+export function createLeg(points: LatLon[], source: RouteLeg['source']): RouteLeg {
+  return {
+    distanceM: Math.round(measureLineLengthM(points)),
+    polyline: encodePolyline(points),
+    source,
+  };
+}
+
+export function mapConsecutivePairs<Item, Result>(
+  items: readonly Item[],
+  mapPair: (first: Item, second: Item) => Result,
+): Result[] {
+  return items.slice(1).map((item, index) => mapPair(items[index] as Item, item));
 }

@@ -1,0 +1,71 @@
+import type { LatLon, PickedFile } from '@/platform';
+import type { Route } from '@/shared/api';
+import { measureLineLengthM, simplifyLine } from '@/shared/geo';
+import { GpxError } from './gpx/GpxError';
+import { assertGpxSize, parseGpx } from './gpx/parseGpx';
+import { splitLineAtStops } from './lineSplitting';
+import type { PlaceAlongLine } from './placesAlongLine';
+import { applyDraft, createEmptyRoute } from './routeDraft';
+import { MAX_STOP_COUNT, toRouteStop, truncateName } from './routeRules';
+
+const SIMPLIFICATION_TOLERANCE_M = 5;
+// At about 6 encoded bytes a point, this many fit the server's 1 MB limit on a request.
+const MAX_LINE_POINT_COUNT = 120_000;
+
+export interface ImportedLine {
+  name: string;
+  points: LatLon[];
+  lengthM: number;
+}
+
+/** Returns the file's tracks as simplified lines, at least one. Rejects with `GpxError`. */
+export async function readGpxLines(
+  file: Pick<PickedFile, 'name' | 'sizeBytes' | 'readBytes'>,
+): Promise<ImportedLine[]> {
+  assertGpxSize(file.sizeBytes);
+  const { tracks } = parseGpx(await file.readBytes());
+  const lines = tracks
+    .map(({ name, segments }) =>
+      createImportedLine(name ?? file.name.replace(/\.gpx$/i, ''), segments.flat()),
+    )
+    .filter(({ lengthM }) => lengthM > 0);
+  if (lines.length === 0) {
+    throw new GpxError('noLine', 'No line in the file: no track has two distinct points');
+  }
+  return lines;
+}
+
+export function createImportedLine(name: string, originalPoints: LatLon[]): ImportedLine {
+  let toleranceM = SIMPLIFICATION_TOLERANCE_M;
+  let points = simplifyLine(originalPoints, toleranceM);
+  while (points.length > MAX_LINE_POINT_COUNT) {
+    toleranceM *= 2;
+    points = simplifyLine(points, toleranceM);
+  }
+  return { name: truncateName(name), points, lengthM: measureLineLengthM(points) };
+}
+
+export function selectDefaultStopIds(placesAlongLine: PlaceAlongLine[]): string[] {
+  return placesAlongLine
+    .filter(({ isWithinTriggerRadius }) => isWithinTriggerRadius)
+    .slice(0, MAX_STOP_COUNT)
+    .map(({ place }) => place.id);
+}
+
+/** `selectedPlaces` must be in riding order. */
+export function createImportedRoute(
+  { name, ...fields }: Pick<Route, 'id' | 'name' | 'mode' | 'language'>,
+  line: ImportedLine,
+  selectedPlaces: PlaceAlongLine[],
+): Route {
+  const locatedStops = selectedPlaces.map(({ place, pass }) => ({
+    stop: toRouteStop(place),
+    position: pass,
+  }));
+  return applyDraft(createEmptyRoute(fields), {
+    ...fields,
+    name,
+    stops: locatedStops.map(({ stop }) => stop),
+    geometry: splitLineAtStops(line.points, locatedStops),
+  });
+}

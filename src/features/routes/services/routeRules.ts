@@ -1,0 +1,73 @@
+import type { i18n as I18n } from 'i18next';
+import { z } from 'zod';
+import type { Place, Route, RouteStop, TravelMode } from '@/shared/api';
+
+export const MIN_STOP_COUNT = 2;
+export const MAX_STOP_COUNT = 50;
+export const MAX_DESCRIPTION_LENGTH = 2000;
+/** A place further than this from an imported line is not along that line. */
+export const MAX_DISTANCE_TO_LINE_M = 500;
+
+const MIN_NAME_LENGTH = 2;
+const MAX_NAME_LENGTH = 80;
+const SPEED_KMH: Record<TravelMode, number> = { walk: 4.5, bike: 15 };
+const STOP_DURATION_S = 120;
+const ESTIMATE_STEP_S = 300;
+
+export function createNameSchema(i18n: I18n): z.ZodString {
+  const message = i18n.t('form.nameLength', {
+    ns: 'routes',
+    min: MIN_NAME_LENGTH,
+    max: MAX_NAME_LENGTH,
+  });
+  return z.string().trim().min(MIN_NAME_LENGTH, message).max(MAX_NAME_LENGTH, message);
+}
+
+/** Shortens `name` so that it is a valid route name with `suffix` appended. */
+export function truncateName(name: string, suffix = ''): string {
+  const prefix = name.slice(0, MAX_NAME_LENGTH - suffix.length);
+  // The cut must not leave half of a surrogate pair.
+  return prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
+}
+
+export function estimateDurationS({ distanceM, mode, stops }: Route): number {
+  const durationS = distanceM / (SPEED_KMH[mode] / 3.6) + stops.length * STOP_DURATION_S;
+  return Math.round(durationS / ESTIMATE_STEP_S) * ESTIMATE_STEP_S;
+}
+
+export function sumAudioDurationS({ stops }: Route): number {
+  return stops.reduce((sumS, stop) => sumS + (stop.audioDurationS ?? 0), 0);
+}
+
+/** Compares what a user edits. The server derives or recalculates the other fields. */
+export function hasSameContent(first: Route, second: Route): boolean {
+  return (
+    first.name === second.name &&
+    first.mode === second.mode &&
+    first.stopIds.join() === second.stopIds.join()
+  );
+}
+
+export function toRouteStop(place: Place): RouteStop {
+  const { id, name, language, category, lat, lon, photoPath, audioDurationS } = place;
+  const translations = Object.fromEntries(
+    Object.entries(place.translations).map(([key, text]) => [key, { name: text.name }]),
+  );
+  return {
+    id,
+    name,
+    language,
+    translations,
+    category,
+    lat,
+    lon,
+    photoPath,
+    audioDurationS,
+    isAvailable: true,
+  };
+}
+
+/** An unsaved copy. Saving sets its owner. */
+export function createRouteCopy(source: Route, id: string): Route {
+  return { ...source, id, isCurated: false, sourceRouteId: source.id, shareToken: null };
+}

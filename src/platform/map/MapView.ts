@@ -18,7 +18,8 @@ export type MapLayer =
 export interface MapOverlay {
   sourceId: string;
   data: FeatureCollection;
-  clustering?: { radius: number; maxZoom: number };
+  /** `properties` are the style specification's `clusterProperties`, in their long form. */
+  clustering?: { radius: number; maxZoom: number; properties?: Record<string, unknown> };
   layers: MapLayer[];
   onFeaturePress?(feature: Feature): void;
 }

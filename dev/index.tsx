@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { App } from '@/App';
+import { PhoneScreen } from './preview/components/PhoneScreen';
+import { createPreview } from './preview/createPreview';
+import { mountPhoneFrame, needsPhoneFrame } from './preview/phoneFrame';
+
+async function startPreview(): Promise<void> {
+  const { services, simulator } = await createPreview();
+  registerRootComponent(() => (
+    <PhoneScreen simulator={simulator}>
+      <App services={services} />
+    </PhoneScreen>
+  ));
+}
+
+if (needsPhoneFrame()) mountPhoneFrame();
+else void startPreview();

@@ -1,1 +1,2 @@
+export { createDownloadService } from './services/download.service';
 export type * from './types';

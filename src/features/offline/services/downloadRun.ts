@@ -42,6 +42,7 @@ export async function runDownload(
   const planner = createDownloadPlanner(placeService, initialDownload);
   const cellOptions = { maxAgeMs: getMaxCellAgeMs(source), signal };
   let plan: DownloadPlan | null = null;
+  let areStartCellsCached = false;
   let consecutiveFailureCount = 0;
   let storageError: StorageFullError | null = null;
 
@@ -70,17 +71,18 @@ export async function runDownload(
     return isSizeLimited() && missingBytes > MAX_UNCONFIRMED_METERED_BYTES;
   }
 
-  function publishProgress(changes: Partial<Download> = {}): void {
-    const { arePlacesCached, sizeBytesByPackName } = { ...getDownload(), ...changes };
+  function publishProgress(): void {
     repository.updateDownload(id, {
-      ...(plan && measureProgress(plan, mediaCache, sizeBytesByPackName)),
-      areStopsCached: arePlacesCached && planner.listStopClips().every(isCached),
-      ...changes,
+      ...(plan && measureProgress(plan, mediaCache, getDownload().sizeBytesByPackName)),
+      // Without a connection, a tour runs on whatever part of the region is cached.
+      arePlacesCached: areStartCellsCached || (plan?.placeCount ?? 0) > 0,
+      areStopsCached: areStartCellsCached && planner.listStopClips().every(isCached),
     });
   }
 
   function publishStartCells({ missingCellIds }: CellLoadResult): void {
-    publishProgress({ arePlacesCached: missingCellIds.length === 0 });
+    areStartCellsCached = missingCellIds.length === 0;
+    publishProgress();
   }
 
   async function attemptTransfer(transfer: () => Promise<void>): Promise<void> {
@@ -110,7 +112,7 @@ export async function runDownload(
 
   async function storePackSize(name: string, sizeBytes: number | null): Promise<void> {
     const sizeBytesByPackName = { ...getDownload().sizeBytesByPackName, [name]: sizeBytes };
-    publishProgress({ sizeBytesByPackName });
+    repository.updateDownload(id, { sizeBytesByPackName });
     await repository.persistDownload(id);
   }
 

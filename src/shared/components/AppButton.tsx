@@ -13,6 +13,8 @@ import { Touchable } from './Touchable';
 const BUTTON_TONES = {
   ...tones,
   floating: { foreground: 'primaryStrong', background: 'surface' },
+  black: { foreground: 'white', background: 'black' },
+  white: { foreground: 'black', background: 'white' },
   link: { foreground: 'secondary', background: 'transparent' },
 } as const;
 

@@ -2,6 +2,7 @@ export { AppButton } from './AppButton';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
+export { BrandHeader } from './BrandHeader';
 export { Card } from './Card';
 export { ConfirmSheet } from './ConfirmSheet';
 export { EmptyState } from './EmptyState';

@@ -17,6 +17,7 @@ interface LocationState {
 
 export interface LocationService {
   store: StoreApi<LocationState>;
+  restoreState(): Promise<unknown>;
   /** Also runs whenever the app returns to the foreground. */
   refreshAccess(): Promise<LocationAccess>;
   requestPermission(permission: LocationPermission): Promise<LocationAccess>;
@@ -73,6 +74,7 @@ export function createLocationService({
 
   return {
     store,
+    restoreState: refreshAccess,
     refreshAccess,
 
     async requestPermission(permission) {

@@ -67,11 +67,8 @@ export function createNarrationRun(
   }
 
   async function resolveAudioSource(media: MediaReference): Promise<AudioSource> {
-    const source = {
-      ...(await mediaCache.resolveSource(media)),
-      startPositionS: progress.positionS,
-    };
-    return { kind: 'uri', ...source };
+    const source = await mediaCache.resolveSource(media);
+    return { kind: 'uri', ...source, startPositionS: progress.positionS };
   }
 
   function startStep(step: NarrationStep): ActiveStep {

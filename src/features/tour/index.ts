@@ -1,0 +1,3 @@
+export { createTourController } from './services/tourController.service';
+export { getElapsedS } from './services/tourSession';
+export type * from './types';

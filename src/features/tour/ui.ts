@@ -1,0 +1,1 @@
+export { TourControllerContext, useTourController } from './hooks/useTourController';

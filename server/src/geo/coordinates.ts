@@ -61,6 +61,7 @@ export function measureDistanceToLineM(point: Coordinates, line: Coordinates[]):
   return minDistanceDeg * METERS_PER_LATITUDE_DEGREE;
 }
 
-function getLongitudeScale(lat: number): number {
+/** Returns the length of a degree of longitude at lat, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }

@@ -6,6 +6,7 @@ import type { CreateResult } from '../../http/createResult.ts';
 import type { MediaRecord, MediaRepository } from './media.repository.ts';
 import type { MediaUpload } from './media.schema.ts';
 import { getRetentionEnd } from './mediaCleanup.service.ts';
+import { createMediaReferenceResolver, type MediaReferenceResolver } from './mediaReferences.ts';
 import { deleteMediaFiles, getThumbnailFileName, type MediaStore } from './mediaStore.ts';
 import { processUpload } from './processUpload.ts';
 
@@ -17,20 +18,8 @@ interface UploadRequest {
   bytes: Buffer;
 }
 
-interface Referrer {
-  ownerId: string | null;
-  /** Paths that the record references already. It may keep them, whoever uploaded them. */
-  currentPaths?: string[];
-}
-
-export interface MediaService {
+export interface MediaService extends MediaReferenceResolver {
   upload(request: UploadRequest): Promise<CreateResult<MediaUpload>>;
-  /** Returns the upload if it has this kind and the referrer may use it, and throws otherwise. */
-  resolveReference(
-    path: string,
-    kind: MediaUpload['kind'],
-    referrer: Referrer,
-  ): Promise<MediaUpload>;
 }
 
 interface MediaDependencies {
@@ -81,20 +70,7 @@ export function createMediaService({
     return upload({ ownerId, id, bytes });
   }
 
-  return {
-    upload,
-    async resolveReference(path, kind, { ownerId, currentPaths = [] }) {
-      const record = await mediaRepository.findByPath(path);
-      if (record?.kind === kind && (record.ownerId === ownerId || currentPaths.includes(path))) {
-        return toMediaUpload(record);
-      }
-      throw new ApiError(
-        'invalid_media_reference',
-        `path=${path} is not the caller's own upload of kind=${kind}`,
-        { path },
-      );
-    },
-  };
+  return { upload, ...createMediaReferenceResolver(mediaRepository) };
 }
 
 function toMediaUpload({ path, kind, audioDurationS }: MediaRecord): MediaUpload {

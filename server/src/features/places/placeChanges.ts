@@ -1,6 +1,6 @@
 import { languageSchema } from '../../http/common.schema.ts';
 import { ApiError } from '../../http/errors.ts';
-import type { MediaService } from '../media/media.service.ts';
+import type { MediaReferenceResolver } from '../media/mediaReferences.ts';
 import { assertInCoverageArea, listMediaPaths } from './placeRules.ts';
 import type { CreatePlaceRequest, Place, UpdatePlaceRequest } from './places.schema.ts';
 
@@ -8,7 +8,7 @@ export interface PlaceChangeContext {
   /** Null for an import by the operator. */
   authorId: string | null;
   changedAt: string;
-  media: Pick<MediaService, 'resolveReference'>;
+  media: MediaReferenceResolver;
 }
 
 /** Returns the validated pending place that a request describes. */

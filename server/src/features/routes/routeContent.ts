@@ -1,4 +1,4 @@
-import type { MediaService } from '../media/media.service.ts';
+import type { MediaReferenceResolver } from '../media/mediaReferences.ts';
 import type { LegRouter } from '../routing/legRouter.ts';
 import { measureSuppliedLeg, resolveLegs } from './routeLegs.ts';
 import type { RouteContent } from './routes.repository.ts';
@@ -7,7 +7,7 @@ import { assertStopCount, resolveStops, type PlacesById } from './routeStops.ts'
 
 export interface RouteContentDependencies {
   findPlacesByIds: (ids: string[]) => Promise<PlacesById>;
-  media: Pick<MediaService, 'resolveReference'>;
+  media: MediaReferenceResolver;
   /** Null without a routing graph. */
   legRouter: LegRouter | null;
 }
@@ -58,7 +58,7 @@ function resolveTexts({
 
 async function resolveCover(
   { fields, baseRoute, authorId }: RouteDraft,
-  media: RouteContentDependencies['media'],
+  media: MediaReferenceResolver,
 ): Promise<Pick<RouteContent, 'coverPath' | 'coverCredit'>> {
   const { coverPath = baseRoute?.coverPath ?? null } = fields;
   if (coverPath === null) return { coverPath, coverCredit: null };

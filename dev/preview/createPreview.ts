@@ -29,7 +29,7 @@ export async function createPreview(): Promise<{ services: AppServices; simulato
   const adapters = await createBrowserAdapters({ apiUrl, store, timeline, logOutput });
   const simulator = createSimulator(store, timeline, adapters);
   const services = createAppServices(adapters);
-  startAutoRide(simulator);
+  startAutoRide(simulator, services.tourController);
   Object.assign(window, { services, simulator });
   return { services, simulator };
 }

@@ -1,9 +1,16 @@
+import type { LatLon } from '@/platform';
 import { measureLineLengthM } from '@/shared/geo';
+import { createLineIndex } from '@/shared/geo/lineIndex';
 import { createLineCursor } from './lineCursor';
 import { DEFAULT_RIDE } from './sampleRides';
 import type { Ride, Simulator, SimulatorState, SimulatorStore } from './types';
 
-interface RideController extends Pick<Simulator, 'loadRide' | 'startRide' | 'stopRide'> {
+const ON_LINE_TOLERANCE_M = 5;
+
+interface RideController extends Pick<
+  Simulator,
+  'loadRide' | 'skipRideTo' | 'startRide' | 'stopRide'
+> {
   advanceRide(elapsedMs: number): void;
 }
 
@@ -14,7 +21,6 @@ function createProgress({ name, points }: Ride): SimulatorState['ride'] {
 export function createRideController(store: SimulatorStore): RideController {
   let currentRide = DEFAULT_RIDE;
   let cursor = createLineCursor(currentRide.points);
-  store.setState({ ride: createProgress(currentRide) });
 
   function loadRide(ride: Ride): void {
     cursor = createLineCursor(ride.points);
@@ -22,8 +28,19 @@ export function createRideController(store: SimulatorStore): RideController {
     store.setState({ ride: createProgress(ride), position: cursor.advanceBy(0), isRiding: false });
   }
 
+  function skipRideTo(position: LatLon): void {
+    const [pass] = createLineIndex(currentRide.points).findPasses(position, ON_LINE_TOLERANCE_M);
+    const travelledM = pass?.distanceAlongM ?? 0;
+    cursor = createLineCursor(currentRide.points);
+    cursor.advanceBy(travelledM);
+    store.setState({ ride: { ...createProgress(currentRide), travelledM } });
+  }
+
+  skipRideTo(store.getState().position);
+
   return {
     loadRide,
+    skipRideTo,
     stopRide: () => store.setState({ isRiding: false }),
 
     startRide(speedKmh = currentRide.speedKmh) {

@@ -56,6 +56,8 @@ export interface Simulator {
   setPromptAnswer(permission: LocationPermission, answer: 'granted' | 'denied'): void;
   /** Moves the position to the first point of `ride`. */
   loadRide(ride: Ride): void;
+  /** Makes the loaded ride continue from `position`, if its line passes there. */
+  skipRideTo(position: LatLon): void;
   /** Starts again from the first point when the ride is complete. */
   startRide(speedKmh?: number): void;
   stopRide(): void;

@@ -1,0 +1,44 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import { CameraPermissionError, type FilePicker } from './FilePicker';
+import { getBoundedPhotoSize, PHOTO_JPEG_QUALITY } from './photoSize';
+import { toPickedFile } from './toPickedFile';
+
+/** Re-encoding also converts HEIC and drops the EXIF data, which can hold a position. */
+async function saveBoundedJpeg(asset: ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(asset.uri);
+  const { width } = getBoundedPhotoSize(asset);
+  if (width < asset.width) context.resize({ width });
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY });
+  image.release();
+  context.release();
+  return uri;
+}
+
+export const deviceFilePicker: FilePicker = {
+  async pickDocument(kind) {
+    // File providers disagree on the type of GPX, so a narrower filter would hide such files.
+    const { assets } = await getDocumentAsync({ type: kind === 'audio' ? 'audio/*' : '*/*' });
+    if (!assets?.[0]) return null;
+    const { uri, name, mimeType } = assets[0];
+    return toPickedFile({ uri, name, mimeType: mimeType ?? 'application/octet-stream' });
+  },
+
+  async pickPhoto(source) {
+    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+      throw new CameraPermissionError();
+    }
+    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+    const { assets } = await launchPicker({ mediaTypes: 'images' });
+    if (!assets?.[0]) return null;
+    const uri = await saveBoundedJpeg(assets[0]);
+    return toPickedFile({ uri, name: 'photo.jpg', mimeType: 'image/jpeg' });
+  },
+};

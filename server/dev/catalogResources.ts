@@ -7,6 +7,7 @@ import { buildRoutingGraph } from '../src/features/routing/buildRoutingGraph.ts'
 import type { LegRouter } from '../src/features/routing/legRouter.ts';
 import { openValhallaLegRouter } from '../src/features/routing/valhallaLegRouter.ts';
 import { describeError } from '../src/runCommand.ts';
+import { createFallbackTileSource } from './basemap/fallbackTileSource.ts';
 import { DATA_DIRECTORY } from './config.ts';
 
 const ROUTING_GRAPH_DIRECTORY = join(DATA_DIRECTORY, 'routing-graph');
@@ -31,7 +32,7 @@ export async function openDevCatalogResources(
     mediaStore: createDiskMediaStore(mediaDirectory),
     tileSource: existsSync(archivePath)
       ? await openPmtilesTileSource(archivePath)
-      : { attribution: '', minZoom: 0, maxZoom: 0, getTile: async () => null },
+      : createFallbackTileSource(),
     legRouter: existsSync(osmExtractPath) ? createSampleLegRouter(osmExtractPath) : null,
   };
 }

@@ -1,5 +1,5 @@
 import { create as createAxios } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Adapters } from '@/platform';
 import { toApiError } from './ApiError';
 import type { MediaUpload } from './generated/types.gen';
@@ -9,6 +9,9 @@ import type { SessionStore } from './sessionStore';
 const REQUEST_TIMEOUT_MS = 10_000;
 // On Android the timeout spans the whole request, including the upload of its body.
 const UPLOAD_TIMEOUT_MS = 300_000;
+
+// A captive portal answers 200 with an HTML page, which must not count as the server's acceptance.
+const acknowledgementSchema = z.union([z.object({}), z.literal('')]).nullish();
 
 export interface ApiRequest {
   /** Defaults to GET. */
@@ -60,10 +63,7 @@ export function createApiClient(
     transitional: { clarifyTimeoutError: true },
   });
 
-  async function executeRequest<Body>(
-    request: ApiRequest,
-    parseBody: (body: unknown) => Body,
-  ): Promise<Body> {
+  async function fetchJson<Body>(request: ApiRequest, schema: z.ZodType<Body>): Promise<Body> {
     const sessionToken = getSessionToken();
     try {
       const response = await http.request<unknown>({
@@ -75,7 +75,7 @@ export function createApiClient(
         timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
         signal: request.signal,
       });
-      return parseBody(response.data);
+      return schema.parse(response.data);
     } catch (error) {
       const apiError = toApiError(error);
       if (
@@ -88,14 +88,12 @@ export function createApiClient(
     }
   }
 
-  function fetchJson<Body>(request: ApiRequest, schema: z.ZodType<Body>): Promise<Body> {
-    return executeRequest(request, (body) => schema.parse(body));
-  }
-
   return {
     fetchJson,
 
-    sendRequest: (request) => executeRequest(request, () => undefined),
+    async sendRequest(request) {
+      await fetchJson(request, acknowledgementSchema);
+    },
 
     async fetchAllPages<Item>(request: ApiRequest, pageSchema: z.ZodType<Page<Item>>) {
       const items: Item[] = [];

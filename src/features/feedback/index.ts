@@ -1,0 +1,2 @@
+export { createFeedbackService } from './services/feedback.service';
+export type * from './types';

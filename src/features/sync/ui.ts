@@ -1,1 +1,5 @@
+export { SyncQueueRow } from './components/SyncQueueRow';
+export { SyncStatusBadge } from './components/SyncStatusBadge';
+export { useSyncItems, useSyncStatus } from './hooks/useSyncItems';
 export { SyncQueueContext, useSyncQueue } from './hooks/useSyncQueue';
+export { SyncQueueScreen } from './screens/SyncQueueScreen';

@@ -10,13 +10,8 @@ export function isRunning({ status }: Download): boolean {
   return status === 'planning' || status === 'downloading';
 }
 
-export function getCompletedFraction({
-  status,
-  downloadedBytes,
-  estimatedBytes,
-}: Download): number {
-  if (status === 'complete') return 1;
-  return estimatedBytes === 0 ? 0 : downloadedBytes / estimatedBytes;
+export function getCompletedPercent({ downloadedBytes, estimatedBytes }: Download): number {
+  return estimatedBytes === 0 ? 0 : Math.floor((100 * downloadedBytes) / estimatedBytes);
 }
 
 export function getRouteId({ source }: Download): string | null {

@@ -24,7 +24,7 @@ export interface RouteWriter {
    * that the user started from, or undefined for a new route.
    */
   saveRoute(route: Route, editedVersion?: Route): Promise<RouteSaveResult>;
-  deleteRoute(route: Route): Promise<void>;
+  deleteRoute(routeId: string): Promise<void>;
 }
 
 /** These operations need a connection and reject with `ApiError`. */

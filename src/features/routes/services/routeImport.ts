@@ -45,11 +45,14 @@ export function createImportedLine(name: string, originalPoints: LatLon[]): Impo
   return { name: truncateName(name), points, lengthM: measureLineLengthM(points) };
 }
 
-export function selectDefaultStopIds(placesAlongLine: PlaceAlongLine[]): string[] {
-  return placesAlongLine
-    .filter(({ isWithinTriggerRadius }) => isWithinTriggerRadius)
-    .slice(0, MAX_STOP_COUNT)
-    .map(({ place }) => place.id);
+/** The user's `choices`, keyed by place id, override the default: the places that would play. */
+export function selectStops(
+  places: PlaceAlongLine[],
+  choices: Record<string, boolean> = {},
+): PlaceAlongLine[] {
+  return places
+    .filter(({ place, isWithinTriggerRadius }) => choices[place.id] ?? isWithinTriggerRadius)
+    .slice(0, MAX_STOP_COUNT);
 }
 
 /** `selectedPlaces` must be in riding order. */

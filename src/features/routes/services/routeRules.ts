@@ -30,6 +30,11 @@ export function truncateName(name: string, suffix = ''): string {
   return prefix.replace(/[\ud800-\udbff]$/, '').trimEnd() + suffix;
 }
 
+/** A place that a loop visits twice counts once. */
+export function hasEnoughStops(stops: RouteStop[]): boolean {
+  return new Set(stops.map(({ id }) => id)).size >= MIN_STOP_COUNT;
+}
+
 export function estimateDurationS({ distanceM, mode, stops }: Route): number {
   const durationS = distanceM / (SPEED_KMH[mode] / 3.6) + stops.length * STOP_DURATION_S;
   return Math.round(durationS / ESTIMATE_STEP_S) * ESTIMATE_STEP_S;

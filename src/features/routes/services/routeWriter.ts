@@ -40,11 +40,11 @@ export function createRouteWriter(context: RouteContext): RouteWriter {
       return { routeId: conflictCopyId, attempt: await syncQueue.awaitAttempt(conflictCopyId) };
     },
 
-    async deleteRoute({ id }) {
+    async deleteRoute(routeId) {
       const accountId = requireAccountId(context);
       const record = await repository.updateRecord(
         accountId,
-        id,
+        routeId,
         (current) => current && { ...current, isDeleted: true },
       );
       await enqueueRecord(context, accountId, record);

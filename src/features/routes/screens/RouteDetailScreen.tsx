@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { SyncStatusBadge } from '@/features/sync/ui';
+import type { RootScreenProps } from '@/shared/navigation/screenParams';
+import { RouteActions } from '../components/detail/RouteActions';
+import { RouteDetailLayout, type DownloadButtonSlot } from '../components/detail/RouteDetailLayout';
+import { RouteManagement } from '../components/detail/RouteManagement';
+import { SharedRouteDetail } from '../components/detail/SharedRouteDetail';
+import { MissingRoute } from '../components/MissingRoute';
+import { useRouteState } from '../hooks/useRouteState';
+import { selectRoute } from '../store/routeStore';
+
+export function RouteDetailScreen({
+  route: { params },
+  DownloadButton,
+}: RootScreenProps<'RouteDetail'> & DownloadButtonSlot): ReactElement {
+  const routeState = useRouteState();
+  const route = selectRoute(routeState, params.routeId);
+  if (!route) return <MissingRoute />;
+  if (routeState.sharedRoutes.includes(route))
+    return <SharedRouteDetail route={route} DownloadButton={DownloadButton} />;
+  return (
+    <RouteDetailLayout
+      route={route}
+      actions={
+        <>
+          <SyncStatusBadge recordId={route.id} />
+          <RouteActions route={route} />
+        </>
+      }
+      footer={<RouteManagement route={route} />}
+      DownloadButton={DownloadButton}
+    />
+  );
+}

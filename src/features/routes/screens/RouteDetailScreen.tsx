@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { SyncStatusBadge } from '@/features/sync/ui';
 import type { RootScreenProps } from '@/shared/navigation/screenParams';
 import { RouteActions } from '../components/detail/RouteActions';
 import { RouteDetailLayout, type DownloadButtonSlot } from '../components/detail/RouteDetailLayout';
 import { RouteManagement } from '../components/detail/RouteManagement';
+import { RouteSyncBanner } from '../components/detail/RouteSyncBanner';
 import { SharedRouteDetail } from '../components/detail/SharedRouteDetail';
 import { MissingRoute } from '../components/MissingRoute';
 import { useRouteState } from '../hooks/useRouteState';
@@ -23,7 +23,7 @@ export function RouteDetailScreen({
       route={route}
       actions={
         <>
-          <SyncStatusBadge recordId={route.id} />
+          <RouteSyncBanner routeId={route.id} />
           <RouteActions route={route} />
         </>
       }

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { FileStore } from '@/platform';
-import { decodeStoredData, encodeStoredData } from '@/shared/utils/storedFormat';
+import { createRecordDirectory } from '@/shared/utils/recordDirectory';
 import { ROUTE_RECORD_FORMAT, type RouteRecord } from './routeRecord';
 
 export const CURATED_COLLECTION = 'curated';
@@ -46,12 +46,12 @@ export function createRouteRepository(fileStore: FileStore, onChange: () => void
         const record = update(records.get(routeId));
         if (JSON.stringify(record) === JSON.stringify(records.get(routeId))) return record;
 
-        const path = `${getDirectoryPath(collection)}/${routeId}.json`;
+        const directory = openDirectory(fileStore, collection);
         if (record) {
-          await fileStore.writeText(path, encodeStoredData(ROUTE_RECORD_FORMAT, record));
+          await directory.writeRecord(record);
           records.set(routeId, record);
         } else {
-          await fileStore.deletePath(path);
+          await directory.deleteRecord(routeId);
           records.delete(routeId);
         }
         onChange();
@@ -75,12 +75,13 @@ async function readRecords(
   fileStore: FileStore,
   collection: string,
 ): Promise<Map<string, RouteRecord>> {
-  const directoryPath = getDirectoryPath(collection);
-  const records = new Map<string, RouteRecord>();
-  for (const { name } of await fileStore.listFiles(directoryPath)) {
-    const text = await fileStore.readText(`${directoryPath}/${name}`);
-    const record = decodeStoredData(ROUTE_RECORD_FORMAT, text);
-    if (record) records.set(name.replace(/\.json$/, ''), record);
-  }
-  return records;
+  const records = await openDirectory(fileStore, collection).readRecords();
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+function openDirectory(
+  fileStore: FileStore,
+  collection: string,
+): ReturnType<typeof createRecordDirectory<RouteRecord>> {
+  return createRecordDirectory(fileStore, getDirectoryPath(collection), ROUTE_RECORD_FORMAT);
 }

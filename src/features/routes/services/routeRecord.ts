@@ -10,6 +10,7 @@ export interface RouteEdit {
 
 /** One route as the phone stores it: the server's version and the changes on top of it. */
 export interface RouteRecord {
+  id: string;
   /** Null until the server has confirmed the route. */
   serverRoute: Route | null;
   /** An edit that was sent without a response. The server may or may not have applied it. */
@@ -24,6 +25,7 @@ export const ROUTE_RECORD_FORMAT: StoredFormat<RouteRecord> = {
   name: 'route',
   version: 1,
   schema: z.object({
+    id: z.string(),
     serverRoute: zRoute.nullable(),
     sentEdit: routeEditSchema.nullable(),
     unsentEdit: routeEditSchema.nullable(),
@@ -31,8 +33,8 @@ export const ROUTE_RECORD_FORMAT: StoredFormat<RouteRecord> = {
   }),
 };
 
-export function createRecord(serverRoute: Route | null): RouteRecord {
-  return { serverRoute, sentEdit: null, unsentEdit: null, isDeleted: false };
+export function createSyncedRecord(serverRoute: Route): RouteRecord {
+  return { id: serverRoute.id, serverRoute, sentEdit: null, unsentEdit: null, isDeleted: false };
 }
 
 export function getLatestEdit(record: RouteRecord | undefined): RouteEdit | null {
@@ -45,7 +47,7 @@ export function hasLocalChanges(record: RouteRecord | undefined): boolean {
 
 /** Undefined when the server never had the route. */
 export function revertLocalChanges(record: RouteRecord | undefined): RouteRecord | undefined {
-  return record?.serverRoute ? createRecord(record.serverRoute) : undefined;
+  return record?.serverRoute ? createSyncedRecord(record.serverRoute) : undefined;
 }
 
 /** The newest version, also of a route that is waiting to be deleted. */

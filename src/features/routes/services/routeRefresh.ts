@@ -2,7 +2,7 @@ import { ApiError, selectAccountId, zRouteList, type Route } from '@/shared/api'
 import { logError } from '@/shared/utils/errors';
 import { CURATED_COLLECTION } from './route.repository';
 import type { RouteContext } from './routeContext';
-import { createRecord, hasLocalChanges } from './routeRecord';
+import { createSyncedRecord, hasLocalChanges } from './routeRecord';
 
 export async function refreshRoutes(context: RouteContext): Promise<void> {
   const { apiClient, sessionStore } = context;
@@ -36,7 +36,7 @@ async function prepareMerge(
 ): Promise<(routes: Route[]) => Promise<void>> {
   const snapshot = await repository.loadRecords(collection);
   return async function mergeRoutes(routes) {
-    const serverRecords = new Map(routes.map((route) => [route.id, createRecord(route)]));
+    const serverRecords = new Map(routes.map((route) => [route.id, createSyncedRecord(route)]));
     const routeIds = new Set([...serverRecords.keys(), ...snapshot.keys()]);
     await Promise.all(
       [...routeIds].map((routeId) =>

@@ -3,7 +3,7 @@ import { selectRoute, selectSharedRoute } from '../store/routeStore';
 import type { RouteSharing } from '../types';
 import { CURATED_COLLECTION, SHARED_COLLECTION } from './route.repository';
 import { requireAccountId, type RouteContext } from './routeContext';
-import { createRecord, hasLocalChanges } from './routeRecord';
+import { createSyncedRecord, hasLocalChanges } from './routeRecord';
 import { hasErrorCode, putRoute } from './routeRequests';
 
 /** True for a revoked link, and for one that was truncated when it was pasted. */
@@ -84,7 +84,7 @@ async function storeRoute(
   collection: string,
   route: Route,
 ): Promise<void> {
-  await repository.updateRecord(collection, route.id, () => createRecord(route));
+  await repository.updateRecord(collection, route.id, () => createSyncedRecord(route));
 }
 
 async function storeShareToken(

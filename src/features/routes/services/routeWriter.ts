@@ -4,7 +4,6 @@ import { getLocalizedName } from '@/shared/i18n/localizedName';
 import type { RouteWriter } from '../types';
 import { requireAccountId, type RouteContext } from './routeContext';
 import {
-  createRecord,
   getLatestRoute,
   getVisibleRoute,
   hasLocalChanges,
@@ -81,7 +80,7 @@ export async function enqueueUnqueuedChanges(
 
 async function storeEdit(context: RouteContext, accountId: string, edit: RouteEdit): Promise<void> {
   const record = await context.repository.updateRecord(accountId, edit.route.id, (current) => ({
-    ...(current ?? createRecord(null)),
+    ...(current ?? { id: edit.route.id, serverRoute: null, sentEdit: null, isDeleted: false }),
     unsentEdit: edit,
   }));
   await enqueueRecord(context, accountId, record);

@@ -131,7 +131,7 @@ export function ImportPreview({
         keyExtractor={({ place }) => place.id}
         renderItem={renderPlace}
         ListHeaderComponent={header}
-        ListFooterComponent={selection.isLoading ? <SkeletonRows rowCount={3} /> : null}
+        ListFooterComponent={selection.isLoading ? <SkeletonRows rowCount={3} /> : undefined}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

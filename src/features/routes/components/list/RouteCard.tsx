@@ -33,7 +33,7 @@ export const RouteCard = memo(function RouteCard({
   const badges = (
     <>
       {isDownloaded && <Badge label={t('list.downloaded')} tone="primary" icon="check-circle" />}
-      <SyncStatusBadge recordId={route.id} />
+      <SyncStatusBadge recordId={route.id} isHiddenWhenSynced />
     </>
   );
   return (

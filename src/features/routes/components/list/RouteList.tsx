@@ -18,9 +18,9 @@ export function RouteList({ routes, downloadedRouteIds, refresh }: RouteListProp
   const { t } = useTranslation(['routes', 'common']);
   const isOnline = useIsOnline();
 
-  function renderNotice(): ReactElement | null {
+  function renderNotice(): ReactElement | undefined {
     if (!isOnline) return <OfflineBanner message={t('list.offline')} />;
-    if (!refresh.error || refresh.isLoading) return null;
+    if (!refresh.error || refresh.isLoading) return undefined;
     const action = { label: t('common:actions.retry'), onPress: refresh.retryRequest };
     return (
       <Banner

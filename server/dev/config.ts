@@ -19,6 +19,7 @@ const devConfigSchema = databaseConfigSchema.partial().extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(4000),
   PUBLIC_BASE_URL: createUrlSchema(/^https?$/, 'http://192.168.1.10:4000').optional(),
+  PREVIEW_URL: createUrlSchema(/^https?$/, 'http://localhost:8082').optional(),
   MEDIA_DIR: z.string().optional(),
   SAMPLE_DATA_DIR: z
     .string()

@@ -44,7 +44,8 @@ await runCommand(async () => {
   await services.profiles.setRole(CURATOR_EMAIL, 'curator');
 
   const rateLimiter = createRateLimiter(storage.pool, DEV_RATE_LIMITS);
-  readyApp.resolve(createDevApp(createApp({ services, rateLimiter, logger }), mailLog));
+  const app = createApp({ services, rateLimiter, logger });
+  readyApp.resolve(createDevApp(app, mailLog, config.PREVIEW_URL));
   startMaintenance(services, logger);
   console.log(`API: ${publicBaseUrl}`);
   console.log(`Sign-in mail appears here and at /dev/mail. The curator is ${CURATOR_EMAIL}.`);

@@ -6,6 +6,8 @@ import type { Services } from './createServices.ts';
 import { registerAccountRoutes } from './features/accounts/accounts.router.ts';
 import { registerFeedbackRoutes } from './features/feedback/feedback.router.ts';
 import { registerHealthRoutes } from './features/health/health.router.ts';
+import type { AppIdentifiers } from './features/links/appAssociation.ts';
+import { registerLinkRoutes } from './features/links/links.router.ts';
 import { registerTripRoutes } from './features/trips/trips.router.ts';
 import { createApiRouter } from './http/apiRouter.ts';
 import { handleError, handleUnknownPath } from './http/errorHandler.ts';
@@ -20,10 +22,11 @@ interface AppDependencies {
   logger: Logger;
   /** Addresses or subnets of the proxies that terminate TLS, in Express's `trust proxy` syntax. */
   trustedProxies?: string[];
+  appIdentifiers?: AppIdentifiers;
 }
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { services, rateLimiter, logger, trustedProxies } = dependencies;
+  const { services, rateLimiter, logger, trustedProxies, appIdentifiers = {} } = dependencies;
   const app = express();
 
   app.use(createRequestLogger(logger));
@@ -41,6 +44,7 @@ export function createApp(dependencies: AppDependencies): Express {
   registerAccountRoutes(api, services);
   registerTripRoutes(api, services.trips);
   registerFeedbackRoutes(api, services.feedback);
+  registerLinkRoutes(api, (token) => services.routes.findSharedRoute(token), appIdentifiers);
   registerHealthRoutes(api, services.checkStorage);
 
   app.use(handleUnknownPath);

@@ -57,6 +57,12 @@ await runCommand(async () => {
     rateLimiter: createRateLimiter(pool),
     logger,
     trustedProxies: config.TRUSTED_PROXIES,
+    appIdentifiers: {
+      appleTeamId: config.APPLE_TEAM_ID,
+      appleBundleId: config.APPLE_BUNDLE_ID,
+      androidPackageName: config.ANDROID_PACKAGE_NAME,
+      androidCertFingerprints: config.ANDROID_CERT_FINGERPRINTS,
+    },
   });
 
   const port = await startListening(server.on('request', app), config.HOST, config.PORT);

@@ -9,6 +9,10 @@ const SETTING_GROUPS = [
 
 const requiredSchema = z.string('is required');
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const proxySchema = z.union(
+  [z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be an IP address, a subnet, loopback or uniquelocal',
+);
 
 export function createUrlSchema(protocol: RegExp, example: string): z.ZodType<string> {
   return z
@@ -33,7 +37,7 @@ export const productionConfigSchema = databaseConfigSchema
     PUBLIC_BASE_URL: createUrlSchema(/^https$/, 'https://api.example.com'),
     TLS_CERT_PATH: z.string().optional(),
     TLS_KEY_PATH: z.string().optional(),
-    TRUSTED_PROXIES: listSchema.optional(),
+    TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).optional(),
     SMTP_URL: createUrlSchema(/^smtps?$/, 'smtps://user:password@host'),
     MAIL_FROM: requiredSchema.includes('@', 'must contain an e-mail address'),
     MEDIA_DIR: requiredSchema,
@@ -71,6 +75,8 @@ export function parseConfig<Config>(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
   );
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => [...path, message].join(' '));
+  const problems = result.error.issues.map(({ path, message }) =>
+    [...path.slice(0, 1), message].join(' '),
+  );
   throw new CommandError(`Invalid configuration: ${problems.join('; ')}`);
 }

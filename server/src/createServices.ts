@@ -64,7 +64,7 @@ export function createServices(dependencies: ServiceDependencies): Services {
       async assertOwnTrack(ownerId, path) {
         await catalog.media.resolveReference(path, 'track', { ownerId });
       },
-      deleteTrack: (path) => catalog.mediaCleanup.deleteIfUnreferenced(path),
+      deleteTrackIfUnreferenced: (path) => catalog.mediaCleanup.deleteIfUnreferenced(path),
     }),
     feedback: createFeedbackService({
       repository: repositories.feedback,

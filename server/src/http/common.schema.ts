@@ -54,9 +54,14 @@ export function createTranslationsSchema<Translation extends z.ZodType>(
   return z.object({ pl: translationSchema.optional(), en: translationSchema.optional() });
 }
 
+/** Unlike z.coerce.number, it does not read an empty parameter as 0. */
+function parseQueryNumber(value: unknown): unknown {
+  return typeof value === 'string' && value.trim() ? Number(value) : value;
+}
+
 export const positionQuerySchema = z.object({
-  lat: z.coerce.number().min(-90).max(90),
-  lon: z.coerce.number().min(-180).max(180),
+  lat: z.preprocess(parseQueryNumber, latitudeSchema),
+  lon: z.preprocess(parseQueryNumber, longitudeSchema),
 });
 
 export const cursorQuerySchema = z.object({

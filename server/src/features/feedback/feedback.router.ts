@@ -1,11 +1,11 @@
 import type { ApiRouter } from '../../http/apiRouter.ts';
+import { sendCreateResult } from '../../http/createResult.ts';
 import { feedbackOperations } from './feedback.schema.ts';
 import type { FeedbackService } from './feedback.service.ts';
 
 export function registerFeedbackRoutes(api: ApiRouter, service: FeedbackService): void {
   api.handle(feedbackOperations.createFeedback, async ({ caller, body, response }) => {
-    const { feedback, isCreated } = await service.createFeedback(caller, body);
-    response.status(isCreated ? 201 : 200).json(feedback);
+    sendCreateResult(response, await service.createFeedback(caller, body));
   });
 
   api.handle(feedbackOperations.listFeedback, async ({ query, response }) => {

@@ -1,7 +1,8 @@
 import { getTimestamp, type Clock } from '../../clock.ts';
 import type { Page } from '../../http/common.schema.ts';
+import type { CreateResult } from '../../http/createResult.ts';
+import { readPageByCreation } from '../../http/creationOrder.ts';
 import { ApiError } from '../../http/errors.ts';
-import { createPage, decodeCursor, timeCursorSchema } from '../../http/pagination.ts';
 import type { Profile } from '../accounts/accounts.schema.ts';
 import type { FeedbackRepository } from './feedback.repository.ts';
 import type { CreateFeedbackRequest, Feedback } from './feedback.schema.ts';
@@ -19,7 +20,7 @@ export interface FeedbackService {
   createFeedback(
     caller: Profile | null,
     request: CreateFeedbackRequest,
-  ): Promise<{ feedback: Feedback; isCreated: boolean }>;
+  ): Promise<CreateResult<Feedback>>;
   listFeedback(cursor: string | undefined): Promise<Page<Feedback>>;
   setResolved(id: string, isResolved: boolean): Promise<Feedback>;
 }
@@ -38,20 +39,20 @@ export function createFeedbackService(dependencies: FeedbackDependencies): Feedb
         resolvedAt: null,
       };
       const storedFeedback = await repository.insertFeedback(feedback);
-      if (!storedFeedback) return { feedback, isCreated: true };
+      if (!storedFeedback) return { record: feedback, isCreated: true };
 
       // Guests share the null userId, so only the text tells a retry from another guest's request.
       const isSameSender =
         storedFeedback.userId === feedback.userId &&
         (caller !== null || storedFeedback.text === feedback.text);
       if (!isSameSender) throw new ApiError('id_conflict', `Feedback id=${request.id} is in use`);
-      return { feedback: storedFeedback, isCreated: false };
+      return { record: storedFeedback, isCreated: false };
     },
 
-    async listFeedback(cursor) {
-      const after = decodeCursor(cursor, timeCursorSchema);
-      const rows = await repository.listFeedback(after, PAGE_SIZE + 1);
-      return createPage(rows, PAGE_SIZE, ({ id, createdAt }) => ({ timestamp: createdAt, id }));
+    listFeedback(cursor) {
+      return readPageByCreation(cursor, PAGE_SIZE, (after, limit) =>
+        repository.listFeedback(after, limit),
+      );
     },
 
     async setResolved(id, isResolved) {

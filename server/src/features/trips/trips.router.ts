@@ -1,4 +1,5 @@
 import type { ApiRouter } from '../../http/apiRouter.ts';
+import { sendCreateResult } from '../../http/createResult.ts';
 import { tripOperations } from './trips.schema.ts';
 import type { TripService } from './trips.service.ts';
 
@@ -8,8 +9,7 @@ export function registerTripRoutes(api: ApiRouter, service: TripService): void {
   });
 
   api.handle(tripOperations.createTrip, async ({ caller, body, response }) => {
-    const { trip, isCreated } = await service.createTrip(caller.id, body);
-    response.status(isCreated ? 201 : 200).json(trip);
+    sendCreateResult(response, await service.createTrip(caller.id, body));
   });
 
   api.handle(tripOperations.deleteTrip, async ({ caller, params, response }) => {

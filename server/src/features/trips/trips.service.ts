@@ -1,4 +1,5 @@
 import type { Page } from '../../http/common.schema.ts';
+import type { CreateResult } from '../../http/createResult.ts';
 import { ApiError } from '../../http/errors.ts';
 import { createPage, decodeCursor, timeCursorSchema } from '../../http/pagination.ts';
 import type { TripRecord, TripRepository } from './trips.repository.ts';
@@ -10,15 +11,12 @@ interface TripDependencies {
   trips: TripRepository;
   /** Throws `invalid_media_reference` unless the path is a track that this user uploaded. */
   assertOwnTrack: (ownerId: string, path: string) => Promise<void>;
-  deleteTrack: (path: string) => Promise<void>;
+  deleteTrackIfUnreferenced: (path: string) => Promise<void>;
 }
 
 export interface TripService {
   listTrips(ownerId: string, cursor: string | undefined): Promise<Page<Trip>>;
-  createTrip(
-    ownerId: string,
-    request: CreateTripRequest,
-  ): Promise<{ trip: Trip; isCreated: boolean }>;
+  createTrip(ownerId: string, request: CreateTripRequest): Promise<CreateResult<Trip>>;
   deleteTrip(ownerId: string, id: string): Promise<void>;
 }
 
@@ -32,7 +30,7 @@ function getRepeatedTrip(record: TripRecord, { id, ownerId }: Trip): Trip {
 export function createTripService({
   trips,
   assertOwnTrack,
-  deleteTrack,
+  deleteTrackIfUnreferenced,
 }: TripDependencies): TripService {
   return {
     async listTrips(ownerId, cursor) {
@@ -55,8 +53,8 @@ export function createTripService({
         record = await trips.insertTrip(trip);
       }
       return record
-        ? { trip: getRepeatedTrip(record, trip), isCreated: false }
-        : { trip, isCreated: true };
+        ? { record: getRepeatedTrip(record, trip), isCreated: false }
+        : { record: trip, isCreated: true };
     },
 
     async deleteTrip(ownerId, id) {
@@ -64,9 +62,7 @@ export function createTripService({
       if (record && record.ownerId !== ownerId) {
         throw new ApiError('not_found', `Trip id=${id} does not exist`);
       }
-      if (!record?.trip) return;
-      const remainingReferences = await trips.findReferencedTrackPaths([record.trip.trackPath]);
-      if (remainingReferences.length === 0) await deleteTrack(record.trip.trackPath);
+      if (record?.trip) await deleteTrackIfUnreferenced(record.trip.trackPath);
     },
   };
 }

@@ -32,7 +32,8 @@ export interface ClusterQuery {
 export interface DraftPhoto {
   /** The media id, which stays the same across retries. */
   id: string;
-  uri: string;
+  /** Null for the photo that is already queued with the place. */
+  uri: string | null;
 }
 
 export interface PlaceDraft extends Pick<
@@ -101,7 +102,7 @@ export interface PlaceService {
   suggestAddress(point: LatLon): Promise<string>;
   /** Rejects without an answer. Does nothing for a guest. */
   refreshOwnPlaces(): Promise<void>;
-  /** Queues the draft and awaits the first attempt. A new draft that is refused is not kept. */
+  /** Queues the draft and awaits the first attempt. A refused draft stays in the queue. */
   submitPlace(draft: PlaceDraft): Promise<SyncAttemptResult>;
   /** Writes a place returned by the server into the cache, or removes it if it is unpublished. */
   applyPlaceUpdate(place: Place): Promise<void>;

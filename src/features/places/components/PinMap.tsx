@@ -9,12 +9,12 @@ import { heights, radii, spacing } from '@/shared/design/tokens';
 import { POLAND_BOUNDS } from '@/shared/geo';
 import { AppMap } from '@/shared/map';
 import { usePlaceOverlays } from '../hooks/usePlaceOverlays';
-import { createSelectedPinOverlay } from './placeOverlays';
+import { createSelectedPinOverlay, SELECTED_PIN_HEIGHT } from './placeOverlays';
 
 const PIN_ZOOM = 16.5;
 const PRESS_ZOOM_STEP = 3;
 /** Centres the pin's head, not its tip. */
-const PIN_PADDING = { top: 56, right: 0, bottom: 0, left: 0 };
+const PIN_PADDING = { top: SELECTED_PIN_HEIGHT, right: 0, bottom: 0, left: 0 };
 
 interface PinMapProps {
   point: LatLon | null;

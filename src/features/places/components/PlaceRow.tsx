@@ -20,9 +20,18 @@ interface PlaceRowProps {
   trailing?: ReactNode;
   onPress?: (place: Place) => void;
   style?: StyleProp<ViewStyle>;
+  /** Shown below the category. */
+  children?: ReactNode;
 }
 
-export function PlaceRow({ place, detail, trailing, onPress, style }: PlaceRowProps): ReactElement {
+export function PlaceRow({
+  place,
+  detail,
+  trailing,
+  onPress,
+  style,
+  children,
+}: PlaceRowProps): ReactElement {
   const { t } = useTranslation('places');
   const { name, description, audioDurationS } = localizePlace(place, useLanguage());
   const narrationText =
@@ -40,6 +49,7 @@ export function PlaceRow({ place, detail, trailing, onPress, style }: PlaceRowPr
           category={place.category}
           detail={detail === undefined ? narrationText : detail}
         />
+        {children}
       </View>
       {trailing}
     </>

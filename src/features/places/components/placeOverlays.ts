@@ -13,6 +13,7 @@ import {
 type Pin = LatLon & Pick<Place, 'category' | 'status'>;
 
 const SELECTED_PIN_SCALE = 1.33;
+export const SELECTED_PIN_HEIGHT = 54;
 
 const PLACE_COUNT: ExpressionSpecification = ['get', 'placeCount'];
 const IS_PIN: ExpressionSpecification = ['has', 'icon'];

@@ -17,7 +17,7 @@ import { matchesCategories, selectPendingPlaces } from '../services/placeQueries
 import type { PlaceService } from '../types';
 import { usePlaceQuery } from './usePlaceQuery';
 import { usePlaceService } from './usePlaceService';
-import { useViewportContent } from './useViewportContent';
+import { useViewportContent, type ViewportLoadState } from './useViewportContent';
 
 const ALL_CATEGORIES: PlaceCategory[] = [];
 const CLUSTER_ZOOM_STEP = 2;
@@ -37,11 +37,8 @@ interface PlaceOverlayOptions {
   onClusterPress?: (camera: MapCamera) => void;
 }
 
-interface PlaceOverlays {
+interface PlaceOverlays extends ViewportLoadState {
   overlays: MapOverlay[];
-  /** Part of the view is neither cached nor obtainable from the server. */
-  isIncomplete: boolean;
-  reloadPlaces(): void;
 }
 
 /** Clustered category pins for a map. Loads the viewport's places once a gesture has ended. */

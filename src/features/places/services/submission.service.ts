@@ -76,7 +76,7 @@ export function createSubmissionService({
     accountId: string,
     photo: DraftPhoto | null,
   ): Promise<UnsentSubmission['photo']> {
-    if (!photo) return null;
+    if (!photo?.uri) return null;
     const filePath = `${getPhotoDirectory(accountId)}/${photo.id}.jpg`;
     await fileStore.importFile(photo.uri, filePath);
     return { id: photo.id, filePath };
@@ -141,7 +141,6 @@ export function createSubmissionService({
 
       const result = await awaitFirstAttempt(fields.id);
       if (isPhotoChanged) await deletePhoto(queuedPhoto);
-      if (result.status === 'failed' && !queuedPlace) await syncQueue.discardItem(fields.id);
       return result;
     },
   };

@@ -1,0 +1,63 @@
+import { useEffect, useState } from 'react';
+import { ApiError } from '@/shared/api';
+import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { useIsVisible } from '@/shared/hooks/useVisibleStore';
+import { logError } from '@/shared/utils/errors';
+
+type RefreshFunction<Result> = (signal: AbortSignal) => Promise<Result>;
+
+interface RefreshOutcome<Result> {
+  result?: Result;
+  error?: unknown;
+}
+
+/** `result` and `error` are those of the last finished run, also while the next one is pending. */
+interface Refresh<Result> extends RefreshOutcome<Result> {
+  isPending: boolean;
+  retryRefresh: () => void;
+}
+
+/**
+ * Runs `refresh`, which must be memoized, when it changes, when the screen becomes visible and
+ * when the connection changes.
+ */
+export function useRefresh<Result>(refresh: RefreshFunction<Result>, delayMs = 0): Refresh<Result> {
+  const isOnline = useIsOnline();
+  const isVisible = useIsVisible();
+  const [retryCount, setRetryCount] = useState(0);
+  const [lastRun, setLastRun] = useState<
+    RefreshOutcome<Result> & { refresh: RefreshFunction<Result>; retryCount: number }
+  >();
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const abortController = new AbortController();
+
+    function finishRun(outcome: RefreshOutcome<Result>): void {
+      if (outcome.error && !(outcome.error instanceof ApiError))
+        logError('Refreshing places', outcome.error);
+      if (!abortController.signal.aborted) setLastRun({ ...outcome, refresh, retryCount });
+    }
+
+    function startRun(): void {
+      refresh(abortController.signal).then(
+        (result) => finishRun({ result }),
+        (error: unknown) => finishRun({ error }),
+      );
+    }
+
+    const timer = delayMs > 0 ? setTimeout(startRun, delayMs) : undefined;
+    if (delayMs === 0) startRun();
+    return () => {
+      clearTimeout(timer);
+      abortController.abort();
+    };
+  }, [refresh, delayMs, retryCount, isVisible, isOnline]);
+
+  return {
+    result: lastRun?.result,
+    error: lastRun?.error,
+    isPending: lastRun?.refresh !== refresh || lastRun.retryCount !== retryCount,
+    retryRefresh: () => setRetryCount(retryCount + 1),
+  };
+}

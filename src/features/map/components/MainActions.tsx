@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '@/shared/components';
+import { FLOATING_SHADOW } from '@/shared/design/theme';
+import { spacing } from '@/shared/design/tokens';
+import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
+
+export function MainActions({ isLocationBlocked }: { isLocationBlocked: boolean }): ReactElement {
+  const { t } = useTranslation(['common', 'map']);
+  const navigation = useRootNavigation();
+  return (
+    <View style={styles.row}>
+      <AppButton
+        label={t('freeRide')}
+        icon="play"
+        isDisabled={isLocationBlocked}
+        onPress={() => navigation.navigate('TourPreparation')}
+        style={styles.tourButton}
+      />
+      <AppButton
+        label={t('tabs.Routes')}
+        icon="map-marker-path"
+        tone="floating"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Routes' })}
+        style={styles.routesButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  tourButton: { flexGrow: 2, flexShrink: 1, boxShadow: FLOATING_SHADOW },
+  routesButton: { flexGrow: 1 },
+});

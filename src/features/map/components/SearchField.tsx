@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ComponentRef, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/shared/components';
@@ -6,7 +6,7 @@ import { createFloatingStyle, createThemedStyles, useThemeColors } from '@/share
 import { heights, radii, spacing, typography } from '@/shared/design/tokens';
 
 interface SearchFieldProps {
-  ref: Ref<TextInput>;
+  ref: Ref<ComponentRef<typeof TextInput>>;
   text: string;
   isOpen: boolean;
   onChangeText: (text: string) => void;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSettings, useUpdateSettings } from '@/features/settings/ui';
@@ -26,7 +26,7 @@ export function SearchLayer({
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const mode = useSettings((settings) => settings.defaultMode);
   const updateSettings = useUpdateSettings();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
   useAndroidBack(isOpen, closeSearch);
 

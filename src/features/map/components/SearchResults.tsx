@@ -56,7 +56,7 @@ export function SearchResults({ text, onPlacePress }: SearchResultsProps): React
             message={t('search.cachedOnly')}
             style={styles.banner}
           />
-        ) : null
+        ) : undefined
       }
       ListEmptyComponent={renderEmptyList()}
       keyboardDismissMode="on-drag"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SyncBadge } from '@/features/sync/ui';
+import { SyncStatusBadge } from '@/features/sync/ui';
 import { AppText, Badge, Card, Icon, Touchable } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import { formatDay } from '@/shared/i18n/format';
@@ -42,7 +42,7 @@ export function OwnPlaceCard({
         >
           <View style={styles.status}>
             {submission ? (
-              <SyncBadge status={submission.status} />
+              <SyncStatusBadge recordId={place.id} />
             ) : (
               <Badge label={t(`status.${place.status}`)} {...STATUS_BADGES[place.status]} />
             )}

@@ -39,9 +39,9 @@ export function MyPlacesScreen({ navigation }: RootScreenProps<'MyPlaces'>): Rea
     onPress: () => requireSignIn(() => navigation.navigate('AddPlace')),
   } as const;
 
-  function renderListHeader(): ReactElement | null {
+  function renderListHeader(): ReactElement | undefined {
     if (!isOnline) return <OfflineBanner message={t('own.offline')} />;
-    if (!error) return null;
+    if (!error) return undefined;
     return (
       <Banner
         tone="warning"

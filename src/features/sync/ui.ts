@@ -1,3 +1,4 @@
+export { SessionExpiredBanner } from './components/SessionExpiredBanner';
 export { SyncQueueRow } from './components/SyncQueueRow';
 export { SyncStatusBadge } from './components/SyncStatusBadge';
 export { useSyncItems, useSyncStatus } from './hooks/useSyncItems';

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import {
   AppText,
-  Banner,
   ConfirmSheet,
   EmptyState,
   OfflineBanner,
@@ -14,9 +12,7 @@ import {
 } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
-import { useIsOnline } from '@/shared/hooks/useIsOnline';
-import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
-import { useCoreServices } from '@/shared/services/useCoreServices';
+import { SessionExpiredBanner } from '../components/SessionExpiredBanner';
 import { SyncItemCard } from '../components/SyncItemCard';
 import { useSyncItems } from '../hooks/useSyncItems';
 import { useSyncQueue } from '../hooks/useSyncQueue';
@@ -29,26 +25,16 @@ function sortFailedFirst(items: SyncItem[]): SyncItem[] {
   ];
 }
 
-function QueueNotice(): ReactElement {
-  const { t } = useTranslation(['sync', 'common']);
-  const navigation = useRootNavigation();
-  const isOnline = useIsOnline();
-  const isSessionExpired = useStore(
-    useCoreServices().sessionStore,
-    ({ profile, sessionToken }) => profile !== null && sessionToken === null,
-  );
-  if (!isOnline) return <OfflineBanner message={t('notice.offline')} />;
-  if (isSessionExpired) {
-    const action = {
-      label: t('common:actions.signIn'),
-      onPress: () => navigation.navigate('SignIn'),
-    };
-    return <Banner tone="warning" message={t('notice.sessionExpired')} action={action} />;
-  }
+function QueueNotices(): ReactElement {
+  const { t } = useTranslation('sync');
   return (
-    <AppText variant="metadata" color="textSecondary">
-      {t('notice.automatic')}
-    </AppText>
+    <View style={styles.notices}>
+      <OfflineBanner />
+      <SessionExpiredBanner />
+      <AppText variant="metadata" color="textSecondary">
+        {t('notice.automatic')}
+      </AppText>
+    </View>
   );
 }
 
@@ -77,7 +63,7 @@ export function SyncQueueScreen(): ReactElement {
         <FlatList
           data={sortFailedFirst(items)}
           keyExtractor={({ recordId }) => recordId}
-          ListHeaderComponent={QueueNotice}
+          ListHeaderComponent={QueueNotices}
           renderItem={({ item }) => (
             <SyncItemCard item={item} onDiscard={() => setSelectedRecordId(item.recordId)} />
           )}
@@ -100,4 +86,7 @@ export function SyncQueueScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  notices: { gap: spacing.md },
+  list: { gap: spacing.md, padding: spacing.lg },
+});

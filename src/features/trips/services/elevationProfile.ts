@@ -5,14 +5,16 @@ import type { TrackPoint } from '../types';
 const SAMPLE_LENGTH_M = 50;
 /** A smaller change of direction counts as noise, not as a climb or a descent. */
 const MIN_CLIMB_M = 7;
+const MAX_CHART_POINT_COUNT = 200;
 
-export interface ElevationSample {
+interface ElevationSample {
   distanceM: number;
   elevationM: number;
 }
 
-export interface ElevationProfile {
-  samples: ElevationSample[];
+interface ElevationProfile {
+  /** `distanceFraction` runs from 0 to 1. */
+  chartPoints: { distanceFraction: number; elevationM: number }[];
   minElevationM: number;
   maxElevationM: number;
   ascentM: number;
@@ -54,13 +56,25 @@ function sumAscentM(elevationsM: readonly number[]): number {
   return ascentM;
 }
 
+function selectChartPoints(samples: ElevationSample[]): ElevationProfile['chartPoints'] {
+  const startM = samples[0]?.distanceM ?? 0;
+  const lengthM = (samples.at(-1)?.distanceM ?? 0) - startM;
+  const stride = Math.ceil(samples.length / MAX_CHART_POINT_COUNT);
+  return samples
+    .filter((_, index) => index % stride === 0 || index === samples.length - 1)
+    .map(({ distanceM, elevationM }) => ({
+      distanceFraction: (distanceM - startM) / lengthM,
+      elevationM,
+    }));
+}
+
 /** Null when the track has too little elevation data to draw. */
 export function createElevationProfile(points: readonly TrackPoint[]): ElevationProfile | null {
   const samples = sampleElevations(points);
   if (samples.length < 2) return null;
   const elevationsM = samples.map(({ elevationM }) => elevationM);
   return {
-    samples,
+    chartPoints: selectChartPoints(samples),
     minElevationM: elevationsM.reduce((minM, elevationM) => Math.min(minM, elevationM)),
     maxElevationM: elevationsM.reduce((maxM, elevationM) => Math.max(maxM, elevationM)),
     ascentM: sumAscentM(elevationsM),

@@ -1,0 +1,127 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRouteService } from '@/features/routes/ui';
+import type { BoundingBox, LatLon, MapCamera } from '@/platform';
+import { IconButton } from '@/shared/components';
+import { useThemeColors } from '@/shared/design/theme';
+import { heights, spacing } from '@/shared/design/tokens';
+import { createBounds, decodePolyline, POLAND_BOUNDS } from '@/shared/geo';
+import { AppMap, createLineOverlay, createStopOverlays, type StopMarker } from '@/shared/map';
+import type { PlaybackLogItem } from '../hooks/usePlaybackLog';
+import { splitTrackAtGaps } from '../services/trackGeometry';
+import type { LocalTrip, TrackPoint } from '../types';
+
+/** By how much the statistics card covers the bottom of the map. */
+export const CARD_OVERLAP = spacing.xxl;
+
+/** Keeps the camera from zooming in too far on a very short track. */
+const CAMERA_MARGIN_M = 50;
+
+interface TripMapProps {
+  trip: LocalTrip;
+  /** The trip's preview is drawn while this is null. */
+  points: TrackPoint[] | null;
+  logItems: PlaybackLogItem[];
+  height: number;
+}
+
+function createMarkers(logItems: PlaybackLogItem[], stopIds: string[] = []): StopMarker[] {
+  return logItems.flatMap(({ place, isPlayed }) => {
+    if (!place) return [];
+    const { id, lat, lon } = place;
+    const label = stopIds.includes(id) ? String(stopIds.indexOf(id) + 1) : '';
+    return { id, lat, lon, label, status: isPlayed ? 'played' : 'unplayed' };
+  });
+}
+
+function getBounds(points: LatLon[]): BoundingBox {
+  return points.length > 0 ? createBounds(points, CAMERA_MARGIN_M) : POLAND_BOUNDS;
+}
+
+export function TripMap({ trip, points, logItems, height }: TripMapProps): ReactElement {
+  const { t } = useTranslation(['trips', 'common']);
+  const colors = useThemeColors();
+  const { top } = useSafeAreaInsets();
+  const routeService = useRouteService();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { routeId, previewPolylines } = trip;
+  const stopIds = routeId === null ? undefined : routeService.findRoute(routeId)?.stopIds;
+
+  const preview = useMemo(() => previewPolylines.map(decodePolyline), [previewPolylines]);
+  const markers = useMemo(() => createMarkers(logItems, stopIds), [logItems, stopIds]);
+  const trackOverlay = useMemo(() => {
+    const segments = points?.length ? splitTrackAtGaps(points) : preview;
+    return createLineOverlay({ sourceId: 'track', kind: 'recorded', segments }, colors);
+  }, [points, preview, colors]);
+  const overlays = useMemo(
+    () => [trackOverlay, ...createStopOverlays(markers, colors)],
+    [trackOverlay, markers, colors],
+  );
+  const camera = useMemo(
+    (): MapCamera => ({
+      bounds: getBounds([...preview.flat(), ...markers]),
+      padding: {
+        top: top + heights.button + spacing.md,
+        bottom: CARD_OVERLAP + heights.target,
+        left: spacing.xxxl,
+        right: spacing.xxxl,
+      },
+    }),
+    [preview, markers, top],
+  );
+
+  return (
+    <>
+      <AppMap
+        overlays={overlays}
+        camera={camera}
+        isInteractive={false}
+        hasStatusBarShade
+        attributionStyle={styles.attribution}
+        style={{ height }}
+      >
+        <IconButton
+          icon="arrow-expand"
+          variant="floating"
+          label={t('expandMap')}
+          onPress={() => setIsExpanded(true)}
+          style={[styles.expandButton, { top: top + spacing.xs }]}
+        />
+      </AppMap>
+      {isExpanded && (
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          animationType="fade"
+          onRequestClose={() => setIsExpanded(false)}
+        >
+          <AppMap
+            overlays={overlays}
+            camera={camera}
+            hasStatusBarShade
+            attributionStyle={styles.attribution}
+            style={styles.expandedMap}
+          >
+            <IconButton
+              icon="close"
+              variant="floating"
+              label={t('common:actions.close')}
+              onPress={() => setIsExpanded(false)}
+              style={[styles.closeButton, { top: top + spacing.xs }]}
+            />
+          </AppMap>
+        </Modal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: { bottom: CARD_OVERLAP + spacing.xs },
+  // To the left of the delete button of `TripDetailBar`.
+  expandButton: { position: 'absolute', right: spacing.lg + heights.target + spacing.sm },
+  closeButton: { position: 'absolute', left: spacing.lg },
+  expandedMap: { flex: 1 },
+});

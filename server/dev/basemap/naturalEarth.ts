@@ -4,7 +4,7 @@ import { feature, mesh } from 'topojson-client';
 import { isInBoundingBox } from '../../src/geo/coordinates.ts';
 
 type Topology = Parameters<typeof mesh>[0];
-type TopologyCollection = Extract<Topology['objects'][string], { type: 'GeometryCollection' }>;
+type TopologyCollection = Extract<Parameters<typeof mesh>[1], { type: 'GeometryCollection' }>;
 type TopologyWith<Name extends string> = Topology & { objects: Record<Name, TopologyCollection> };
 
 const MERCATOR_MAX_LAT = 85.06;

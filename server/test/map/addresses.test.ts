@@ -1,9 +1,30 @@
+import { gzipSync } from 'node:zlib';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
+import GeoJSONVT from 'geojson-vt';
 import { describe, expect, it } from 'vitest';
-import { createTileSource } from '../support/mapFixtures.ts';
 import { useTestServer } from '../support/testServer.ts';
 
 /** A meridian that separates tiles at every zoom from 3. */
 const TILE_EDGE_LON = 22.5;
+
+/** Returns a TileSource that cuts tiles from `{ layerName: GeoJSON features }`. */
+function createTileSource(featuresByLayer) {
+  const indexes = Object.entries(featuresByLayer).map(([name, features]) => [
+    name,
+    new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: 15 }),
+  ]);
+  return {
+    attribution: 'Test data',
+    minZoom: 0,
+    maxZoom: 15,
+    async getTile({ z, x, y }) {
+      const layers = indexes
+        .map(([name, index]) => [name, index.getTile(z, x, y)])
+        .filter(([, layer]) => layer?.features.length);
+      return layers.length > 0 ? gzipSync(fromGeojsonVt(Object.fromEntries(layers))) : null;
+    },
+  };
+}
 
 function createStreet(properties, lon) {
   const geometry = { type: 'LineString', coordinates: [50.99, 51.01].map((lat) => [lon, lat]) };

@@ -1,32 +1,16 @@
 import { gzipSync } from 'node:zlib';
-import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import GeoJSONVT from 'geojson-vt';
 import { PbfWriter } from 'pbf';
 import { Compression, TileType, zxyToTileId } from 'pmtiles';
+import type { TileCoordinates } from '../../src/features/map/tileSource.ts';
 
 const PMTILES_HEADER_SIZE_BYTES = 127;
 
-/** Returns a TileSource that cuts tiles from `{ layerName: GeoJSON features }`. */
-export function createTileSource(featuresByLayer) {
-  const indexes = Object.entries(featuresByLayer).map(([name, features]) => [
-    name,
-    new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: 15 }),
-  ]);
-  return {
-    attribution: 'Test data',
-    minZoom: 0,
-    maxZoom: 15,
-    async getTile({ z, x, y }) {
-      const layers = indexes
-        .map(([name, index]) => [name, index.getTile(z, x, y)])
-        .filter(([, layer]) => layer?.features.length);
-      return layers.length > 0 ? gzipSync(fromGeojsonVt(Object.fromEntries(layers))) : null;
-    },
-  };
-}
+export type ArchiveTile = TileCoordinates & { bytes: Buffer };
 
-/** Returns a PMTiles v3 archive of `{ z, x, y, bytes }` tiles, whose bytes are compressed already. */
-export function encodePmtilesArchive(tiles = [{ z: 0, x: 0, y: 0, bytes: gzipSync('') }]) {
+/** Returns a PMTiles v3 archive of tiles whose bytes are compressed already. */
+export function encodePmtilesArchive(
+  tiles: ArchiveTile[] = [{ z: 0, x: 0, y: 0, bytes: gzipSync('') }],
+) {
   const entries = tiles
     .map(({ z, x, y, bytes }) => ({ tileId: zxyToTileId(z, x, y), bytes }))
     .sort((first, second) => first.tileId - second.tileId);

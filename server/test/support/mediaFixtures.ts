@@ -1,4 +1,7 @@
 import sharp from 'sharp';
+import type { Agent } from 'supertest';
+
+export type TestClient = Agent;
 
 const SAMPLE_RATE_HZ = 8000;
 
@@ -39,11 +42,11 @@ export function createTrack(lines = [{ formatVersion: 1 }, TRACK_POINT]) {
 }
 
 /** Returns the pending request, so that a test can add fields and expectations. */
-export function postFile(client, bytes, fileOptions = { filename: 'upload' }) {
+export function postFile(client: TestClient, bytes: Buffer, fileOptions = { filename: 'upload' }) {
   return client.post('/media').attach('file', bytes, fileOptions);
 }
 
 /** Uploads a file and returns its path. */
-export async function uploadFile(client, bytes) {
+export async function uploadFile(client: TestClient, bytes: Buffer | Promise<Buffer>) {
   return (await postFile(client, await bytes).expect(201)).body.path;
 }

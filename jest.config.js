@@ -1,4 +1,5 @@
-const ESM_PACKAGES = 'kdbush|geokdbush|flatbush|flatqueue|tinyqueue|p-limit|yocto-queue';
+const ESM_PACKAGES =
+  'kdbush|geokdbush|flatbush|flatqueue|tinyqueue|p-limit|yocto-queue|fast-check|pure-rand';
 
 const commonConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],

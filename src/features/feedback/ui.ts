@@ -1,0 +1,2 @@
+export { FeedbackServiceContext } from './hooks/useFeedbackService';
+export { FeedbackScreen } from './screens/FeedbackScreen';

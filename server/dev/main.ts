@@ -11,6 +11,7 @@ import { openDevCatalogResources } from './catalogResources.ts';
 import { loadDevConfig } from './config.ts';
 import { createDevApp } from './createDevApp.ts';
 import { createMailLog } from './mailLog.ts';
+import { seedStarterCatalog } from './seed/seedStarterCatalog.ts';
 import { openStorage } from './storage.ts';
 import { CURATOR_EMAIL, DEV_RATE_LIMITS, exemptCuratorFromMailLimit } from './testLogins.ts';
 
@@ -42,6 +43,11 @@ await runCommand(async () => {
     publicBaseUrl,
   });
   await services.profiles.setRole(CURATOR_EMAIL, 'curator');
+  await seedStarterCatalog({
+    services,
+    repositories: storage.repositories,
+    sampleDataDirectory: config.SAMPLE_DATA_DIR,
+  });
 
   const rateLimiter = createRateLimiter(storage.pool, DEV_RATE_LIMITS);
   const app = createApp({ services, rateLimiter, logger });

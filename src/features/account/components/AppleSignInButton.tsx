@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { AppButton, AppText } from '@/shared/components';
 import { useThemeName } from '@/shared/design/theme';
+import { spacing } from '@/shared/design/tokens';
 import { useCoreServices } from '@/shared/services/useCoreServices';
 import { logRejection } from '@/shared/utils/errors';
 

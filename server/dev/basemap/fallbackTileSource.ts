@@ -17,7 +17,7 @@ export function createFallbackTileSource(): TileSource {
   let layerIndexes: Promise<LayerIndexes> | undefined;
   return {
     // The street corners in layers/ were located on an OpenStreetMap rendering.
-    attribution: 'Simplified map · © OpenStreetMap',
+    attribution: 'Simplified map · © OSM contributors',
     minZoom: 0,
     maxZoom: MAX_ZOOM,
     async getTile(coordinates) {

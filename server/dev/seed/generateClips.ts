@@ -36,7 +36,16 @@ function synthesizeEnglish(text: string, wavePath: string): void {
   );
   const nonAsciiWord = /\S*\P{ASCII}\S*/u.exec(respelledText)?.[0];
   if (nonAsciiWord) throw new Error(`ENGLISH_RESPELLINGS has no entry for word=${nonAsciiWord}`);
-  execFileSync('flite', ['-voice', 'slt', '-t', respelledText, '-o', wavePath]);
+  execFileSync('flite', [
+    '-voice',
+    'slt',
+    '--setf',
+    'duration_stretch=1.15',
+    '-t',
+    respelledText,
+    '-o',
+    wavePath,
+  ]);
 }
 
 const synthesizers = { pl: synthesizePolish, en: synthesizeEnglish };

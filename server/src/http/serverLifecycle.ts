@@ -4,9 +4,12 @@ import type { AddressInfo } from 'node:net';
 import { explainFailure } from '../runCommand.ts';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+// Above the usual 60 s of proxies, which would otherwise reuse a connection as it closes.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Starts listening and returns the port, which the system picks when `port` is 0. */
 export async function startListening(server: Server, host: string, port: number): Promise<number> {
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await explainFailure(`Cannot listen on HOST=${host} PORT=${port}`, () =>
     once(server.listen(port, host), 'listening'),
   );

@@ -65,8 +65,8 @@ export async function createProductionEnvironment(databaseUrl) {
   };
   await writeFile(variables.MAP_ARCHIVE_PATH, encodePmtilesArchive());
   const opensslCommand =
-    'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=127.0.0.1 ' +
-    '-addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem';
+    'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:prime256v1 -nodes -days 1 ' +
+    '-subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem';
   execFileSync('openssl', opensslCommand.split(' '), { cwd: directory, stdio: 'pipe' });
 
   return {

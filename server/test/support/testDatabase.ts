@@ -5,11 +5,11 @@ import { connectDatabase } from '../../src/database/database.ts';
 import { migrateDatabase } from '../../src/database/migrateDatabase.ts';
 import { createLogger } from '../../src/logger.ts';
 
-export async function runSql(databaseUrl, statement, values?) {
+export async function runSql(databaseUrl: string, statement: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
-    return (await client.query(statement, values)).rows;
+    return (await client.query(statement)).rows;
   } finally {
     await client.end();
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createTrack, uploadFile } from './mediaFixtures.ts';
+import { createTrack, uploadFile, type TestClient } from './mediaFixtures.ts';
 
 /** Has only the required fields, unless `fields` adds others. */
 export function createTripRequest(fields = {}) {
@@ -36,7 +36,7 @@ export function createTripDetails() {
   };
 }
 
-export async function saveTrip(client, fields = {}) {
+export async function saveTrip(client: TestClient, fields = {}) {
   const trackPath = await uploadFile(client, createTrack());
   const response = await client
     .post('/trips')

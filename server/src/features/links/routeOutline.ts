@@ -8,8 +8,10 @@ import { PAGE_TEXTS } from './pageTexts.ts';
 // The sheet covers the lowest 24 units of the view box, and the map credit sits above those.
 const VIEW_BOX = { width: 390, height: 280 };
 const LINE_AREA = { centerX: 195, centerY: 124, width: 310, height: 184 };
+const MARKER_RADIUS = 14;
 
-type Projection = (position: Coordinates) => [x: number, y: number];
+type Point = [x: number, y: number];
+type Projection = (position: Coordinates) => Point;
 
 function measureRange(values: number[]): { center: number; span: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
@@ -32,6 +34,26 @@ function fitProjection(positions: Coordinates[]): Projection {
   ];
 }
 
+/** A stop whose number would overlap an earlier one is drawn as a dot beneath it. */
+function renderMarkers(stopPoints: Point[]): Html[] {
+  const numberedPoints: Point[] = [];
+  const markers: Html[] = [];
+  for (const [index, [x, y]] of stopPoints.entries()) {
+    if (
+      numberedPoints.some((point) => Math.hypot(point[0] - x, point[1] - y) < 2 * MARKER_RADIUS)
+    ) {
+      markers.unshift(html`<circle cx="${x}" cy="${y}" r="5" />`);
+      continue;
+    }
+    numberedPoints.push([x, y]);
+    markers.push(html`
+      <circle cx="${x}" cy="${y}" r="${MARKER_RADIUS}" />
+      <text class="number" x="${x}" y="${y}">${index + 1}</text>
+    `);
+  }
+  return markers;
+}
+
 /** Draws the route's line and numbered stops as SVG. */
 export function renderRouteOutline(language: Language, route: Route): Html {
   const texts = PAGE_TEXTS[language];
@@ -43,13 +65,6 @@ export function renderRouteOutline(language: Language, route: Route): Html {
     .map((position) => projectPosition(position).join())
     .filter((point, index, allPoints) => point !== allPoints[index - 1])
     .join(' ');
-  const markers = route.stops.map((stop, index) => {
-    const [x, y] = projectPosition(stop);
-    return html`
-      <circle cx="${x}" cy="${y}" r="14" />
-      <text class="number" x="${x}" y="${y}">${index + 1}</text>
-    `;
-  });
   const credit = legs.some((leg) => leg.source === 'routed') ? texts.mapCredit : '';
 
   return html`
@@ -61,7 +76,7 @@ export function renderRouteOutline(language: Language, route: Route): Html {
     >
       <polyline class="casing" points="${points}" />
       <polyline points="${points}" />
-      ${markers.toReversed()}
+      ${renderMarkers(route.stops.map(projectPosition))}
       <text class="credit" x="24" y="${VIEW_BOX.height - 32}">${credit}</text>
     </svg>
   `;

@@ -12,7 +12,7 @@ export function blockMediaWhileOffline(apiUrl: string, networkMonitor: NetworkMo
 
   function failPendingImages(): void {
     if (networkMonitor.isOnline()) return;
-    for (const image of document.images) {
+    for (const image of Array.from(document.images)) {
       if (!image.complete && image.src.startsWith(mediaUrl)) image.src = 'data:,';
     }
   }

@@ -62,7 +62,7 @@ export function DeviceMapView({
 
   // A new layer is always added on top, and after a style change Android restores the sources in
   // hash order. Remounting all overlays in both cases keeps their drawing order.
-  const overlayOrderKey = [styleLoadCount, ...overlays.map(({ sourceId }) => sourceId)].join();
+  const overlayOrderKey = `${styleLoadCount}:${overlays.map(({ sourceId }) => sourceId).join()}`;
 
   return (
     <View style={StyleSheet.absoluteFill} pointerEvents={isInteractive ? 'auto' : 'none'}>
@@ -87,7 +87,7 @@ export function DeviceMapView({
         }}
       >
         <Camera ref={cameraRef} initialViewState={initialViewState} />
-        <Images images={images} />
+        <Images key={styleLoadCount} images={images} />
         <Fragment key={overlayOrderKey}>
           {styleLoadCount > 0 &&
             overlays.map((overlay) => <DeviceMapOverlay key={overlay.sourceId} {...overlay} />)}

@@ -19,6 +19,7 @@ import {
 } from '@/features/routes/ui';
 import { AboutScreen, useSettings } from '@/features/settings/ui';
 import { SyncQueueScreen } from '@/features/sync/ui';
+import { ActiveTourScreen, TourPreparationScreen } from '@/features/tour/ui';
 import { TripDetailScreen } from '@/features/trips/ui';
 import { useThemeName } from '@/shared/design/theme';
 import type { RootStackParamList } from '@/shared/navigation/screenParams';
@@ -65,7 +66,17 @@ export function RootNavigator(containerProps: RootNavigatorProps): ReactElement 
           <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
           <Stack.Screen name="RouteImport" component={RouteImportScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
+          <Stack.Screen
+            name="ActiveTour"
+            component={ActiveTourScreen}
+            options={{ gestureEnabled: false }}
+          />
         </Stack.Group>
+        <Stack.Screen
+          name="TourPreparation"
+          component={TourPreparationScreen}
+          options={{ presentation: 'containedTransparentModal', animation: 'fade' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { MapScreen } from '@/features/map/ui';
 import { useDownloadedRouteIds } from '@/features/offline/ui';
 import { RoutesScreen } from '@/features/routes/ui';
+import { TourBar, TourOverlay } from '@/features/tour/ui';
 import { GuestTripsPrompt, TripsScreen } from '@/features/trips/ui';
 import type { TabParamList } from '@/shared/navigation/screenParams';
 import { SettingsTab } from './SettingsTab';
@@ -15,7 +16,12 @@ function RoutesTab(): ReactElement {
 }
 
 function renderTabBar(tabBarProps: BottomTabBarProps): ReactElement {
-  return <TabBar {...tabBarProps} />;
+  return (
+    <>
+      <TourBar />
+      <TabBar {...tabBarProps} />
+    </>
+  );
 }
 
 export function TabNavigator(): ReactElement {
@@ -27,6 +33,7 @@ export function TabNavigator(): ReactElement {
         <Tab.Screen name="Trips" component={TripsScreen} />
         <Tab.Screen name="Settings" component={SettingsTab} />
       </Tab.Navigator>
+      <TourOverlay />
       <GuestTripsPrompt />
     </>
   );

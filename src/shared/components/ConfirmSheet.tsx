@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../design/tokens';
@@ -12,6 +12,8 @@ interface ConfirmSheetProps {
   confirmAction: AppButtonProps;
   cancelLabel?: string;
   onCancel: () => void;
+  /** Shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -20,6 +22,7 @@ export function ConfirmSheet({
   confirmAction,
   cancelLabel,
   onCancel,
+  children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -27,6 +30,7 @@ export function ConfirmSheet({
       <AppText color="textSecondary" style={styles.message}>
         {message}
       </AppText>
+      {children}
       <AppButton {...confirmAction} />
       <AppButton
         label={cancelLabel ?? t('actions.cancel')}

@@ -99,6 +99,7 @@ export const fontFamilies = {
 export const typography = {
   liveDistance: { fontFamily: fontFamilies.mono, fontSize: 88, lineHeight: 96, letterSpacing: -3 },
   liveFigure: { fontFamily: fontFamilies.mono, fontSize: 44, lineHeight: 50, letterSpacing: -1.5 },
+  liveCompact: { fontFamily: fontFamilies.mono, fontSize: 34, lineHeight: 40, letterSpacing: -1.5 },
   display: { fontFamily: fontFamilies.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.7 },
   headline: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   title: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },

@@ -1,0 +1,21 @@
+import { expect } from './support';
+
+/** Presses Start on the open preparation sheet, once the download has finished. */
+export async function startPreparedTour({ page, translate }) {
+  const name = translate('tour:preparation.start.ready');
+  await page.getByRole('button', { name, exact: true }).click();
+  await expect(page.getByRole('button', { name: translate('tour:controls.pause') })).toBeVisible();
+}
+
+export async function startFreeRide({ page, translate }) {
+  await page.getByRole('button', { name: translate('freeRide'), exact: true }).click();
+  await startPreparedTour({ page, translate });
+}
+
+/** Ends and saves the tour, which opens its summary. */
+export async function endTour({ page, translate }) {
+  const endButton = page.getByRole('button', { name: translate('tour:controls.end'), exact: true });
+  await endButton.click();
+  await page.getByRole('button', { name: translate('tour:end.save') }).click();
+  await expect(endButton).toBeHidden();
+}

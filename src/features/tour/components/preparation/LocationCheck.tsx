@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocationFix } from '@/platform';
+import { Icon } from '@/shared/components';
+import { isLocationAvailable } from '@/shared/location/location.service';
+import { useLocationAccess } from '@/shared/location/usePosition';
+import { CheckRow } from './CheckRow';
+
+export function LocationCheck({ position }: { position: LocationFix | null }): ReactElement {
+  const { t } = useTranslation('tour', { keyPrefix: 'preparation.location' });
+  if (!isLocationAvailable(useLocationAccess())) {
+    return (
+      <CheckRow
+        icon="crosshairs-off"
+        tone="warning"
+        title={t('unavailable')}
+        detail={t('unavailableDetail')}
+      />
+    );
+  }
+  if (!position)
+    return (
+      <CheckRow
+        icon="crosshairs"
+        tone="secondary"
+        title={t('searching')}
+        detail={t('searchingDetail')}
+      />
+    );
+  return (
+    <CheckRow
+      icon="crosshairs-gps"
+      tone="primary"
+      title={t('found')}
+      detail={t('accuracy', { accuracyM: Math.round(position.accuracyM) })}
+    >
+      <Icon name="check-circle" size={28} color="primary" />
+    </CheckRow>
+  );
+}

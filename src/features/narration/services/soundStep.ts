@@ -27,8 +27,9 @@ export function startSoundStep(
   function settleStep(result: StepResult): void {
     if (isSettled) return;
     isSettled = true;
-    // A sound that timed out must not start later, over the next step.
-    if (result !== 'finished') playback?.release();
+    // A sound that timed out must not continue later, over the next step.
+    if (result === 'finished') playback?.pause();
+    else playback?.release();
     onSettle(result);
   }
 

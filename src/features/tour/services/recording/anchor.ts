@@ -1,7 +1,7 @@
 import type { LatLon, LocationFix } from '@/platform';
 import { measureDistanceM } from '@/shared/geo';
 
-const MIN_ANCHOR_RADIUS_M = 25;
+export const MIN_ANCHOR_RADIUS_M = 25;
 const ANCHOR_RADIUS_PER_ACCURACY = 3;
 /** A user who stays inside the circle for this long is stationary. */
 export const STATIONARY_DELAY_MS = 40_000;

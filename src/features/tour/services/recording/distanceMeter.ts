@@ -1,5 +1,5 @@
 import { measureLineLengthM } from '@/shared/geo';
-import { STATIONARY_DELAY_MS, updateAnchor, type Anchor } from './anchor';
+import { MIN_ANCHOR_RADIUS_M, STATIONARY_DELAY_MS, updateAnchor, type Anchor } from './anchor';
 import type { RecordedFix } from './pointFilter';
 
 interface DistanceMeter {
@@ -10,16 +10,29 @@ interface DistanceMeter {
   getFinalDistanceM(): number;
 }
 
+/** Replaces the segments that end before `windowStartMs` with one straight segment. */
+function straightenLine(line: RecordedFix[], windowStartMs: number): RecordedFix[] {
+  return line.filter(
+    (_, index) => index === 0 || (line[index + 1]?.timeMs ?? Infinity) > windowStartMs,
+  );
+}
+
 /** Sums a track's segments without the GPS noise of a stationary user. */
 export function createDistanceMeter(): DistanceMeter {
   let distanceM = 0;
   let anchor: Anchor | null = null;
-  /** The last measured point, then the points of the last `STATIONARY_DELAY_MS`. */
+  /** From the last measured point to the newest one. */
   let unmeasuredLine: RecordedFix[] = [];
   let isMoving = false;
 
   function getFinalDistanceM(): number {
-    return isMoving ? distanceM + measureLineLengthM(unmeasuredLine) : distanceM;
+    if (isMoving) return distanceM + measureLineLengthM(unmeasuredLine);
+    // A slow walker drags the anchor along, so can be far from the last measured point.
+    const displacementM = measureLineLengthM([
+      ...unmeasuredLine.slice(0, 1),
+      ...unmeasuredLine.slice(-1),
+    ]);
+    return displacementM > MIN_ANCHOR_RADIUS_M ? distanceM + displacementM : distanceM;
   }
 
   function endSegment(): void {
@@ -35,10 +48,7 @@ export function createDistanceMeter(): DistanceMeter {
     addPoint(point) {
       if (point.isAfterGap) endSegment();
       const windowStartMs = point.timeMs - STATIONARY_DELAY_MS;
-      unmeasuredLine = unmeasuredLine.filter(
-        ({ timeMs }, index) => index === 0 || timeMs >= windowStartMs,
-      );
-      unmeasuredLine.push(point);
+      unmeasuredLine = straightenLine([...unmeasuredLine, point], windowStartMs);
       anchor = updateAnchor(anchor, point);
       if (anchor.fixCount === 1) {
         distanceM += measureLineLengthM(unmeasuredLine);

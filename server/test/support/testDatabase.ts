@@ -28,9 +28,10 @@ export async function createEmptyDatabase() {
   return { url: url.href, drop: () => runSql(adminUrl, `DROP DATABASE ${name}`) };
 }
 
-/** Creates a migrated database and connects to it. */
-export async function createTestDatabase() {
+/** Creates a database, from dumpSql if given, migrates it and connects to it. */
+export async function createTestDatabase(dumpSql?: string) {
   const { url, drop } = await createEmptyDatabase();
+  if (dumpSql) await runSql(url, dumpSql);
   const { database, pool } = await connectDatabase(url, createLogger('silent'));
   await migrateDatabase(database);
   return {

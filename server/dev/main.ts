@@ -13,7 +13,12 @@ import { createDevApp } from './createDevApp.ts';
 import { createMailLog } from './mailLog.ts';
 import { seedStarterCatalog } from './seed/seedStarterCatalog.ts';
 import { openStorage } from './storage.ts';
-import { CURATOR_EMAIL, DEV_RATE_LIMITS, exemptCuratorFromMailLimit } from './testLogins.ts';
+import {
+  CURATOR_EMAIL,
+  DEV_RATE_LIMITS,
+  exemptCuratorFromMailLimit,
+  seedCurator,
+} from './testLogins.ts';
 
 // process.exit runs the 'exit' listeners that remove temporary files; the default handler does not.
 void waitForShutdownSignal().then(() => process.exit(0));
@@ -42,7 +47,7 @@ await runCommand(async () => {
     logger,
     publicBaseUrl,
   });
-  await services.profiles.setRole(CURATOR_EMAIL, 'curator');
+  await seedCurator(services, storage.repositories);
   await seedStarterCatalog({
     services,
     repositories: storage.repositories,

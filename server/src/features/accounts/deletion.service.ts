@@ -50,6 +50,8 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
       // Before the flag, which ends the session that a client needs to retry a failed request.
       await revokeShareLinks(profileId);
       await profiles.updateProfile(profileId, { deletionRequestedAt: getTimestamp(clock) });
+      // Lets the operator repeat the request after restoring an older backup.
+      logger.info({ profileId }, 'Account deletion requested');
       await sessions.deleteSessionsByProfile(profileId);
     },
 

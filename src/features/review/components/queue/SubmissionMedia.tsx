@@ -1,0 +1,54 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { createSelectedPinOverlay, PlaceImage, usePlaceOverlays } from '@/features/places/ui';
+import type { MapViewport } from '@/platform';
+import type { Place } from '@/shared/api';
+import { Touchable } from '@/shared/components';
+import { radii, spacing } from '@/shared/design/tokens';
+import { AppMap } from '@/shared/map';
+import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
+
+const MAP_ZOOM = 16;
+/** Leaves room above the point for the pin. */
+const MAP_PADDING = { top: spacing.xxxl, right: 0, bottom: 0, left: 0 };
+
+/** The pin among published places, and the photo. A press shows the place as users will see it. */
+export const SubmissionMedia = memo(function SubmissionMedia({
+  place,
+}: {
+  place: Place;
+}): ReactElement {
+  const { t } = useTranslation('review');
+  const navigation = useRootNavigation();
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const { overlays } = usePlaceOverlays({ viewport });
+  const { lat, lon } = place;
+  const camera = useMemo(
+    () => ({ center: { lat, lon }, zoom: MAP_ZOOM, padding: MAP_PADDING }),
+    [lat, lon],
+  );
+  const pinOverlay = useMemo(() => createSelectedPinOverlay(place), [place]);
+  return (
+    <Touchable
+      aria-label={t('queue.openPreview')}
+      onPress={() => navigation.push('PlaceDetail', { placeId: place.id })}
+      style={styles.row}
+    >
+      <AppMap
+        camera={camera}
+        overlays={[...overlays, pinOverlay]}
+        isInteractive={false}
+        onViewportChange={setViewport}
+        style={styles.map}
+      />
+      {place.photoPath !== null && <PlaceImage place={place} style={styles.photo} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm, height: 128 },
+  map: { flex: 2, borderRadius: radii.field, pointerEvents: 'none' },
+  photo: { flex: 1, borderRadius: radii.field },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefresh } from '@/features/places/ui';
+import { ListRow } from '@/shared/components';
+import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
+import { useReviewService } from '../hooks/useReviewService';
+import { PendingBadge } from './PendingBadge';
+
+export function ReviewQueueRow(): ReactElement {
+  const { t } = useTranslation('review');
+  const navigation = useRootNavigation();
+  useRefresh(useReviewService().refreshQueue);
+  return (
+    <ListRow
+      icon="clipboard-check-outline"
+      title={t('queue.title')}
+      trailing={<PendingBadge />}
+      hasChevron
+      onPress={() => navigation.navigate('ReviewQueue')}
+    />
+  );
+}
+
+export function FeedbackInboxRow(): ReactElement {
+  const { t } = useTranslation('review');
+  const navigation = useRootNavigation();
+  return (
+    <ListRow
+      icon="inbox-outline"
+      title={t('inbox.title')}
+      hasChevron
+      onPress={() => navigation.navigate('FeedbackInbox')}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { createReviewService } from './services/review.service';
+export type { ReviewService } from './types';

@@ -1,16 +1,13 @@
 import type { LatLon, PickedFile } from '@/platform';
 import type { Route } from '@/shared/api';
-import { measureLineLengthM, simplifyLine } from '@/shared/geo';
+import { measureLineLengthM } from '@/shared/geo';
 import { GpxError } from './gpx/GpxError';
 import { assertGpxSize, parseGpx } from './gpx/parseGpx';
 import { splitLineAtStops } from './lineSplitting';
 import type { PlaceAlongLine } from './placesAlongLine';
 import { applyDraft, createEmptyRoute } from './routeDraft';
 import { MAX_STOP_COUNT, toRouteStop, truncateName } from './routeRules';
-
-const SIMPLIFICATION_TOLERANCE_M = 5;
-// At about 6 encoded bytes a point, this many fit the server's 1 MB limit on a request.
-const MAX_LINE_POINT_COUNT = 120_000;
+import { simplifyTrack } from './trackSimplification';
 
 export interface ImportedLine {
   name: string;
@@ -23,7 +20,7 @@ export async function readGpxLines(
   file: Pick<PickedFile, 'name' | 'sizeBytes' | 'readBytes'>,
 ): Promise<ImportedLine[]> {
   assertGpxSize(file.sizeBytes);
-  const { tracks } = parseGpx(await file.readBytes());
+  const { tracks } = parseGpx(await file.readBytes(), { isGeometryOnly: true });
   const lines = tracks
     .map(({ name, segments }) =>
       createImportedLine(name ?? file.name.replace(/\.gpx$/i, ''), segments.flat()),
@@ -36,12 +33,7 @@ export async function readGpxLines(
 }
 
 export function createImportedLine(name: string, originalPoints: LatLon[]): ImportedLine {
-  let toleranceM = SIMPLIFICATION_TOLERANCE_M;
-  let points = simplifyLine(originalPoints, toleranceM);
-  while (points.length > MAX_LINE_POINT_COUNT) {
-    toleranceM *= 2;
-    points = simplifyLine(points, toleranceM);
-  }
+  const points = simplifyTrack(originalPoints);
   return { name: truncateName(name), points, lengthM: measureLineLengthM(points) };
 }
 

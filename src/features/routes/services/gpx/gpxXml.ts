@@ -1,4 +1,4 @@
-import { XMLParser } from 'fast-xml-parser';
+import { XMLParser, type X2jOptions } from 'fast-xml-parser';
 import { GpxError } from './GpxError';
 
 /** Child elements by name, attributes by `@name` and the text as `#text`. */
@@ -24,7 +24,7 @@ function decodeCharacterReferences(text: string): string {
   });
 }
 
-const xmlParser = new XMLParser({
+const PARSER_OPTIONS: X2jOptions = {
   ignoreAttributes: false,
   attributeNamePrefix: '@',
   removeNSPrefix: true,
@@ -40,7 +40,7 @@ const xmlParser = new XMLParser({
     setXmlVersion: () => undefined,
     reset: () => undefined,
   },
-});
+};
 
 function decodeUtf8(bytes: Uint8Array): string {
   try {
@@ -54,19 +54,31 @@ function decodeUtf8(bytes: Uint8Array): string {
   }
 }
 
-function parseXml(text: string): XmlElement {
+/**
+ * The parser accepts unbalanced tags, so a truncated file would read as a shorter line. They move
+ * the appended <end/> out of <document>; the library's validator would double the parsing time.
+ */
+function parseXml(text: string, stopNodes: string[]): XmlElement {
   try {
-    // Without validation, a truncated file would parse as a shorter line.
-    return xmlParser.parse(text, true) as XmlElement;
+    const parser = new XMLParser({ ...PARSER_OPTIONS, stopNodes });
+    const root = parser.parse(`<document>${text}<end/></document>`) as XmlElement;
+    const [document] = getChildren(root, 'document');
+    if (!document?.end) throw new Error('Opening and closing tags are unbalanced');
+    return document;
   } catch (error) {
     throw new GpxError('malformedXml', 'The file is truncated or is not well-formed XML', error);
   }
 }
 
-export function parseGpxElement(bytes: Uint8Array): XmlElement {
+/** The content of elements named in `skippedNames` is not parsed. Their attributes are. */
+export function parseGpxElement(bytes: Uint8Array, skippedNames: string[]): XmlElement {
   const text = decodeUtf8(bytes).trim();
-  const [gpxElement] = text.startsWith('<') ? getChildren(parseXml(text), 'gpx') : [];
+  const stopNodes = skippedNames.map((name) => `..${name}`);
+  const [gpxElement, secondGpxElement] = text.startsWith('<')
+    ? getChildren(parseXml(text, stopNodes), 'gpx')
+    : [];
   if (!gpxElement) throw new GpxError('notGpx', 'Not a GPX file: the root element is not <gpx>');
+  if (secondGpxElement) throw new GpxError('malformedXml', 'The file has several <gpx> elements');
   return gpxElement;
 }
 

@@ -41,10 +41,13 @@ export function assertGpxSize(sizeBytes: number): void {
   }
 }
 
-/** Reads GPX 1.0 or 1.1. Throws only `GpxError`. */
-export function parseGpx(bytes: Uint8Array): GpxDocument {
+/**
+ * Reads GPX 1.0 or 1.1. Throws only `GpxError`. With `isGeometryOnly`, elevations and times are
+ * null, which saves about half of the time and memory.
+ */
+export function parseGpx(bytes: Uint8Array, { isGeometryOnly = false } = {}): GpxDocument {
   assertGpxSize(bytes.byteLength);
-  const gpxElement = parseGpxElement(bytes);
+  const gpxElement = parseGpxElement(bytes, isGeometryOnly ? ['trkpt', 'rtept'] : ['extensions']);
   const documentName = readName(getChildren(gpxElement, 'metadata')[0] ?? gpxElement);
   const lineElements = listLineElements(gpxElement);
   const tracks = lineElements

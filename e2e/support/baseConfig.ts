@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../../dev/devProcesses';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens no browser window for each test, which saves CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromiumPath(): string {
   const directories = process.env.PATH?.split(delimiter) ?? [];
@@ -34,7 +35,11 @@ export const baseConfig: PlaywrightTestConfig = {
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
-      args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--autoplay-policy=no-user-gesture-required',
+      ],
     },
   },
 };

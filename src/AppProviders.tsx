@@ -6,6 +6,7 @@ import { FeedbackServiceContext } from '@/features/feedback/ui';
 import { NarrationPlayerContext } from '@/features/narration/ui';
 import { DownloadServiceContext } from '@/features/offline/ui';
 import { PlaceServiceContext } from '@/features/places/ui';
+import { ReviewServiceContext } from '@/features/review/ui';
 import { RouteServiceContext } from '@/features/routes/ui';
 import { SettingsServiceContext, ThemeProvider } from '@/features/settings/ui';
 import { SyncQueueContext } from '@/features/sync/ui';
@@ -33,7 +34,9 @@ function ServiceProviders({ services, children }: ProviderProps): ReactElement {
                     <DownloadServiceContext value={services.downloadService}>
                       <TourControllerContext value={services.tourController}>
                         <FeedbackServiceContext value={services.feedbackService}>
-                          {children}
+                          <ReviewServiceContext value={services.reviewService}>
+                            {children}
+                          </ReviewServiceContext>
                         </FeedbackServiceContext>
                       </TourControllerContext>
                     </DownloadServiceContext>

@@ -3,6 +3,7 @@ import { createFeedbackService, type FeedbackService } from '@/features/feedback
 import { createNarrationPlayer, type NarrationPlayer } from '@/features/narration';
 import { createDownloadService, type DownloadService } from '@/features/offline';
 import { createPlaceService, type PlaceService } from '@/features/places';
+import { createReviewService, type ReviewService } from '@/features/review';
 import { createRouteService, type RouteService } from '@/features/routes';
 import { createSettingsService, type SettingsService } from '@/features/settings';
 import { createSyncQueue, type SyncQueue } from '@/features/sync';
@@ -23,6 +24,7 @@ export interface AppServices extends CoreServices {
   downloadService: DownloadService;
   tourController: TourController;
   feedbackService: FeedbackService;
+  reviewService: ReviewService;
   /** Resolves when the stored state is loaded. It never rejects and never waits for the network. */
   restoration: Promise<void>;
 }
@@ -70,6 +72,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     downloadService,
   });
   const feedbackService = createFeedbackService({ syncQueue });
+  const reviewService = createReviewService({ ...core, placeService });
 
   // Android freezes the retry timer in the background, so tour events drive the retries there.
   tourController.store.subscribe(syncQueue.sendOverdueItems);
@@ -97,6 +100,7 @@ export function createAppServices(adapters: Adapters): AppServices {
         tripService,
         downloadService,
         tourController,
+        reviewService,
       },
       (service) => service.restoreState(),
     );
@@ -115,6 +119,7 @@ export function createAppServices(adapters: Adapters): AppServices {
     downloadService,
     tourController,
     feedbackService,
+    reviewService,
     restoration: restoreState(),
   };
 }

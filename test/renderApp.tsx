@@ -1,5 +1,6 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppProviders } from '@/AppProviders';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -27,15 +28,18 @@ export async function renderApp(
 ) {
   const testApp = app ?? (await createTestServices(options));
   const navigation = createNavigationContainerRef();
+  const onCommit = jest.fn();
   await render(
     <SafeAreaProvider>
-      <AppProviders services={testApp.services}>
-        <RootNavigator
-          ref={navigation}
-          initialState={screenName && createNavigationState(screenName, params)}
-        />
-      </AppProviders>
+      <Profiler id="app" onRender={onCommit}>
+        <AppProviders services={testApp.services}>
+          <RootNavigator
+            ref={navigation}
+            initialState={screenName && createNavigationState(screenName, params)}
+          />
+        </AppProviders>
+      </Profiler>
     </SafeAreaProvider>,
   );
-  return { ...testApp, navigation };
+  return { ...testApp, navigation, getCommitCount: () => onCommit.mock.calls.length };
 }

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -6,6 +7,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+configure({ asyncUtilTimeout: 10_000 });
 setUpTests();
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 

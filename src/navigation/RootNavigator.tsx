@@ -11,6 +11,7 @@ import { AccountScreen, DeleteAccountScreen, SignInScreen } from '@/features/acc
 import { FeedbackScreen } from '@/features/feedback/ui';
 import { DownloadButton, DownloadsScreen } from '@/features/offline/ui';
 import { AddPlaceScreen, MyPlacesScreen, PlaceDetailScreen } from '@/features/places/ui';
+import { FeedbackInboxScreen, PlaceEditorScreen, ReviewQueueScreen } from '@/features/review/ui';
 import {
   RouteDetailScreen,
   RouteEditorScreen,
@@ -58,6 +59,8 @@ export function RootNavigator(containerProps: RootNavigatorProps): ReactElement 
         </Stack.Screen>
         <Stack.Screen name="TripDetail" component={TripDetailScreen} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
+        <Stack.Screen name="FeedbackInbox" component={FeedbackInboxScreen} />
         {/* Not native modals, which on iOS would cover toasts. */}
         <Stack.Group screenOptions={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
@@ -65,6 +68,7 @@ export function RootNavigator(containerProps: RootNavigatorProps): ReactElement 
           <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
           <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
           <Stack.Screen name="RouteImport" component={RouteImportScreen} />
+          <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
           <Stack.Screen name="Feedback" component={FeedbackScreen} />
           <Stack.Screen
             name="ActiveTour"

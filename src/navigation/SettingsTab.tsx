@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountActions, AccountCard, useProfile } from '@/features/account/ui';
 import { DownloadsRow } from '@/features/offline/ui';
+import { FeedbackInboxRow, ReviewQueueRow } from '@/features/review/ui';
 import { SettingsScreen } from '@/features/settings/ui';
 import { SyncQueueRow } from '@/features/sync/ui';
 import { ListRow, ListSection } from '@/shared/components';
@@ -11,8 +12,19 @@ export function SettingsTab(): ReactElement {
   const { t } = useTranslation(['settings', 'feedback']);
   const { navigate } = useRootNavigation();
   const profile = useProfile();
+  const header = (
+    <>
+      <AccountCard />
+      {profile?.role === 'curator' && (
+        <ListSection>
+          <ReviewQueueRow />
+          <FeedbackInboxRow />
+        </ListSection>
+      )}
+    </>
+  );
   return (
-    <SettingsScreen header={<AccountCard />}>
+    <SettingsScreen header={header}>
       <ListSection title={t('sections.data')}>
         <DownloadsRow />
         <SyncQueueRow />

@@ -1,9 +1,15 @@
 import { expect } from './support';
 
-/** Presses Start on the open preparation sheet, once the download has finished. */
+/** Presses Start on the open preparation sheet, once the stops are cached. */
 export async function startPreparedTour({ page, translate }) {
-  const name = translate('tour:preparation.start.ready');
-  await page.getByRole('button', { name, exact: true }).click();
+  await expect(page.getByText(translate('tour:preparation.location.found'))).toBeVisible();
+  const [readyButton, partialButton] = ['ready', 'partial'].map((readiness) =>
+    page.getByRole('button', {
+      name: translate(`tour:preparation.start.${readiness}`),
+      exact: true,
+    }),
+  );
+  await readyButton.or(partialButton).click();
   await expect(page.getByRole('button', { name: translate('tour:controls.pause') })).toBeVisible();
 }
 

@@ -1,5 +1,6 @@
 import { mdiCastle, mdiCheckBold, mdiCityVariant, mdiPineTree, mdiSignDirection } from '@mdi/js';
 import { themeColors, type ThemeColors } from '@/shared/design/tokens';
+import { STOP_APPEARANCES, type StopMarkerStatus } from '@/shared/map/stopAppearances';
 
 const CATEGORY_ICON_PATHS = [
   ['monument', mdiCastle],
@@ -28,6 +29,15 @@ function createPinSvg(
   </svg>`;
 }
 
+function createStopSvg(status: StopMarkerStatus, colors: ThemeColors): string {
+  const { diameter, fill, outline } = STOP_APPEARANCES[status];
+  const checkMark = `<path d="${mdiCheckBold}" fill="${colors[outline]}" transform="translate(6 5.5) scale(0.67)"/>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${diameter}" height="${diameter}">
+    <circle cx="50%" cy="50%" r="${diameter / 2 - 1}" fill="${colors[fill]}" stroke="${colors[outline]}" stroke-width="2"/>
+    ${status === 'played' ? checkMark : ''}
+  </svg>`;
+}
+
 export function createMapImageSvgs(): Map<string, string> {
   const svgs = new Map<string, string>();
   for (const [themeName, colors] of Object.entries(themeColors)) {
@@ -41,12 +51,9 @@ export function createMapImageSvgs(): Map<string, string> {
         createPinSvg(iconPath, colors[category], colors, true),
       );
     }
-    svgs.set(
-      `${themeName}/check`,
-      `<svg xmlns="http://www.w3.org/2000/svg" width="16" height="16" viewBox="0 0 24 24">
-        <path d="${mdiCheckBold}" fill="${colors.surface}"/>
-      </svg>`,
-    );
+    for (const status of Object.keys(STOP_APPEARANCES) as StopMarkerStatus[]) {
+      svgs.set(`${themeName}/stop-${status}`, createStopSvg(status, colors));
+    }
   }
   return svgs;
 }

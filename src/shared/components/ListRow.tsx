@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   },
   label: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 108,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -59,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 40,
-    minWidth: 72,
+    minWidth: 64,
     borderColor: colors.transparent,
     borderRadius: 9,
     borderWidth: 2,

@@ -3,91 +3,82 @@ import type { LatLon, MapLayer, MapOverlay } from '@/platform';
 import type { ThemeColors } from '../design/tokens';
 import { createFeatureCollection, createPointFeature } from './geoJson';
 import { MAP_IMAGE_SCALE, MAP_LABEL_FONT } from './mapImages';
+import { STOP_APPEARANCES, type StopMarkerStatus } from './stopAppearances';
 
 export interface StopMarker extends LatLon {
   id: string;
   /** The stop's number, or an empty string. */
   label: string;
-  status: 'planned' | 'next' | 'played' | 'unplayed';
+  status: StopMarkerStatus;
 }
 
-const APPEARANCES = {
-  planned: { radius: 13, fill: 'primaryStrong', ring: 'surface', text: 'surface', textSize: 14 },
-  next: { radius: 19, fill: 'primaryStrong', ring: 'surface', text: 'surface', textSize: 19 },
-  played: { radius: 13, fill: 'secondary', ring: 'surface', text: 'surface', textSize: 14 },
-  unplayed: {
-    radius: 12,
-    fill: 'surface',
-    ring: 'textSecondary',
-    text: 'textSecondary',
-    textSize: 14,
-  },
-} as const;
-
-const MARKER_LAYERS: MapLayer[] = [
+const DOT_LAYERS: MapLayer[] = [
   {
-    id: 'stop-circles',
+    id: 'stop-dots',
     type: 'circle',
     paint: {
-      'circle-radius': ['get', 'radius'],
+      'circle-radius': 5,
       'circle-color': ['get', 'fillColor'],
-      'circle-stroke-color': ['get', 'ringColor'],
+      'circle-stroke-color': ['get', 'outlineColor'],
       'circle-stroke-width': 2,
     },
   },
-  {
-    id: 'stop-checks',
-    type: 'symbol',
-    filter: ['==', ['get', 'status'], 'played'],
-    layout: { 'icon-image': 'check', 'icon-size': MAP_IMAGE_SCALE, 'icon-allow-overlap': true },
-  },
 ];
 
-const LABEL_LAYERS: MapLayer[] = [
+const MARKER_LAYERS: MapLayer[] = [
   {
-    id: 'stop-numbers',
+    id: 'stop-markers',
     type: 'symbol',
-    filter: ['!=', ['get', 'status'], 'played'],
     layout: {
+      'symbol-sort-key': ['get', 'sortKey'],
+      'icon-image': ['get', 'imageName'],
+      'icon-size': MAP_IMAGE_SCALE,
+      'icon-padding': 0,
       'text-field': ['get', 'label'],
       'text-font': MAP_LABEL_FONT,
       'text-size': ['get', 'textSize'],
-      // Of two overlapping stops, only the upper one keeps its number.
-      'symbol-sort-key': ['get', 'index'],
+      'text-padding': 0,
     },
-    paint: { 'text-color': ['get', 'textColor'] },
+    // The map's glyphs have one weight. A halo in the text's colour makes the number bold.
+    paint: {
+      'text-color': ['get', 'outlineColor'],
+      'text-halo-color': ['get', 'outlineColor'],
+      'text-halo-width': 0.45,
+    },
   },
 ];
 
 function createStopFeature(stop: StopMarker, index: number, colors: ThemeColors): Feature {
   const { id, label, status } = stop;
-  const { radius, textSize, fill, ring, text } = APPEARANCES[status];
+  const { textSize, fill, outline } = STOP_APPEARANCES[status];
   return createPointFeature(stop, {
     id,
-    index,
-    label,
     status,
-    radius,
     textSize,
+    label: status === 'played' ? '' : label,
+    imageName: `stop-${status}`,
+    sortKey: status === 'next' ? -1 : index,
     fillColor: colors[fill],
-    ringColor: colors[ring],
-    textColor: colors[text],
+    outlineColor: colors[outline],
   });
 }
 
-/** Numbers have their own source, because missing glyphs blank every layer of a source. */
+/**
+ * A stop is a numbered marker or, where markers would overlap, a dot. The dots have their own
+ * source, because missing glyphs blank every layer of a source.
+ */
 export function createStopOverlays(
   stops: readonly StopMarker[],
   colors: ThemeColors,
   onStopPress?: (stopId: string) => void,
 ): MapOverlay[] {
   const data = createFeatureCollection(
-    stops.map((stop, index) => createStopFeature(stop, index, colors)).reverse(),
+    stops.map((stop, index) => createStopFeature(stop, index, colors)),
   );
   const onFeaturePress =
     onStopPress && ((feature: Feature) => onStopPress(String(feature.properties?.id)));
   return [
-    { sourceId: 'stops', data, layers: MARKER_LAYERS, onFeaturePress },
-    { sourceId: 'stop-labels', data, layers: LABEL_LAYERS },
+    { sourceId: 'stops', data, layers: DOT_LAYERS, onFeaturePress },
+    { sourceId: 'stop-markers', data, layers: MARKER_LAYERS, onFeaturePress },
   ];
 }

@@ -37,7 +37,7 @@ export function createProfileSync(
     const profile = { ...currentProfile, ...changes };
     sessionStore.setState({ profile });
     const { id, displayName, defaultMode, triggerRadiusM } = profile;
-    // A new account can have an empty name, which the server does not accept in an update.
+    // An Apple account can have an empty name, which the server does not accept in an update.
     const payload = { displayName: displayName || undefined, defaultMode, triggerRadiusM };
     await syncQueue.enqueueItem({
       kind: 'updateProfile',

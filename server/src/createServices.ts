@@ -21,7 +21,7 @@ import type { Mailer } from './mail/mailer.ts';
 import type { Repositories } from './repositories.ts';
 
 /** Everything in which the production entry, the dev entry and tests differ. */
-export interface ServiceDependencies extends CatalogResources {
+interface ServiceDependencies extends CatalogResources {
   repositories: Repositories;
   mailer: Mailer;
   appleClient: AppleClient | null;

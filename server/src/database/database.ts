@@ -6,7 +6,7 @@ import type { Tables } from './tables.ts';
 
 export type Database = Kysely<Tables>;
 
-export interface DatabaseConnection {
+interface DatabaseConnection {
   database: Database;
   /** For libraries that issue their own SQL. `database.destroy()` closes it. */
   pool: pg.Pool;

@@ -97,6 +97,15 @@ describe('createSmtpMailer', () => {
     expect(logins).toEqual([{ username: 'relay', password: 'p@ss/word' }]);
   });
 
+  it('sends to a local relay that offers STARTTLS with a self-signed certificate', async () => {
+    const smtp = await startSmtpServer({ disabledCommands: [] });
+    onTestFinished(smtp.stop);
+
+    await createSmtpMailer(smtp.url, SENDER).sendMail(MAIL);
+
+    expect(smtp.mails).toMatchObject([{ to: MAIL.to }]);
+  });
+
   it('sends nothing to a host other than localhost that lacks STARTTLS', async () => {
     const smtp = await startSmtpServer();
     onTestFinished(smtp.stop);

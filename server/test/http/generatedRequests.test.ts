@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createRoute, publishPlaces, shareRoute, submitPlace } from '../support/catalogFixtures.ts';
+import {
+  approvePlace,
+  createRoute,
+  publishPlaces,
+  shareRoute,
+  submitPlace,
+} from '../support/catalogFixtures.ts';
 import { createPhoto, createTrack, createWav, uploadFile } from '../support/mediaFixtures.ts';
 import {
   createValidator,
@@ -22,7 +28,7 @@ const server = useTestServer(() => ({
 }));
 
 /** Creates one record of each kind, and returns the values that refer to them. */
-async function createKnownValues(curator) {
+async function createKnownValues(curator, { tags: [tag] }) {
   const files = [await createPhoto(), createWav(), createTrack()];
   const [photoPath, audioPath, trackPath] = await Promise.all(
     files.map((file) => uploadFile(curator, file)),
@@ -33,10 +39,15 @@ async function createKnownValues(curator) {
   const { body: feedback } = await curator
     .post('/feedback')
     .send({ id: randomUUID(), text: 'Text' });
-  const records = [await submitPlace(curator), route, await saveTrip(curator), feedback];
+  const recordsByTag = {
+    places: await submitPlace(curator),
+    routes: route,
+    trips: await saveTrip(curator),
+    feedback,
+  };
 
   const params = {
-    id: records.map(({ id }) => id),
+    id: [recordsByTag[tag]?.id],
     path: [photoPath, audioPath, trackPath],
     token: [shareToken],
     x: [0, 1],
@@ -44,6 +55,9 @@ async function createKnownValues(curator) {
   };
   const fields = {
     bbox: ['19,49,21,51', '-180,-90,180,90', '20,50,20,50'],
+    categories: ['monument', 'nature,city'],
+    updatedAt: [undefined],
+    cursor: [undefined],
     lat: [49, 50.06, 54.9],
     lon: [14.1, 19.94, 24.2],
     stopIds: [stopIds, stopIds.toReversed(), [...stopIds, ...stopIds]],
@@ -80,14 +94,18 @@ const operationsWithInput = documentedOperations.filter(
 
 it.each(operationsWithInput)('$operationId gives only documented responses', async (operation) => {
   const curator = await server.createCurator();
-  const { params, fields } = await createKnownValues(curator);
+  const { params, fields } = await createKnownValues(curator, operation);
   const assertDocumented = createResponseAssertion(operation);
 
   await fc.assert(
     fc.asyncProperty(createRequestArbitrary(operation, params, fields), async (request) => {
       // An empty or dot-only parameter would address another operation.
       fc.pre(Object.values(request.params).every((value) => !/^\.*$/.test(String(value))));
-      assertDocumented(await sendOperation(curator, operation, request));
+      const response = await sendOperation(curator, operation, request);
+      assertDocumented(response);
+      // Otherwise the pending limit would refuse every place after the tenth.
+      if (response.status === 201 && response.body.status === 'pending')
+        await approvePlace(curator, response.body);
     }),
     { seed, numRuns },
   );

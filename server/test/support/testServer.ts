@@ -33,7 +33,7 @@ function createTestClock() {
  * Serves the real app on loopback, with its own database and media directory. `overrides`
  * replaces any dependency of createServices or createApp, `rateLimits` or `testDatabase`.
  */
-export async function startTestServer(overrides = {}) {
+async function startTestServer(overrides = {}) {
   const { database, pool, drop } = overrides.testDatabase ?? (await createTestDatabase());
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'podrodze-test-'));
   const logLines = [];

@@ -3,6 +3,7 @@ import type { BoundingBox, Coordinates } from '../../geo/coordinates.ts';
 import { idSchema, latitudeSchema, longitudeSchema, type Page } from '../../http/common.schema.ts';
 import { createPage, decodeCursor } from '../../http/pagination.ts';
 import type { CellRange } from './clusterGrid.ts';
+import { coalesceCalls } from './coalesceCalls.ts';
 import { foldText } from './placeNames.ts';
 import { presentPlace } from './placeRules.ts';
 import type { PublishedPlaceQueries } from './places.repository.ts';
@@ -32,7 +33,7 @@ const positionCursorSchema = z.object({ lat: latitudeSchema, lon: longitudeSchem
 
 export function createPublishedPlaceService(queries: PublishedPlaceQueries): PublishedPlaceService {
   return {
-    getCatalogVersion: () => queries.getCatalogVersion(),
+    getCatalogVersion: coalesceCalls(() => queries.getCatalogVersion()),
     async listPlaces(bbox, cursor) {
       const after = decodeCursor(cursor, positionCursorSchema);
       const places = await queries.listPublished(bbox, after, PAGE_SIZE + 1);

@@ -195,11 +195,14 @@ describe('GET /places/search', () => {
     expect(await searchNames('wawel')).toEqual(['Wawel, wzgórze zamkowe', 'Pod Wawelem']);
   });
 
-  it('puts the nearest of very many matches first', async () => {
-    await importPlaces(250, (index) => ({ name: `Kapliczka ${index}` }));
-    const place = await publishPlace(curator, { name: 'Kapliczka za rogiem' });
+  it.each([
+    ['Kapliczka', 'kapliczka'],
+    ['Drewniana dzwonnica', 'dzwonnica'],
+  ])('puts the nearest of very many "%s" first for query=%s', async (name, query) => {
+    await importPlaces(250, (index) => ({ name: `${name} ${index}` }));
+    const place = await publishPlace(curator, { name: `${name} za rogiem` });
 
-    expect((await searchNames('kapliczka', place))[0]).toBe(place.name);
+    expect((await searchNames(query, place))[0]).toBe(place.name);
   });
 
   it.each(['%', '_', '\\', "'"])('treats %s as text', async (query) => {

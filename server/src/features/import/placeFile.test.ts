@@ -56,6 +56,12 @@ describe('CSV', () => {
     expect(() => parsePlaceFile(bytes)).toThrow('save it as "CSV UTF-8"');
   });
 
+  it('turns line breaks and no-break spaces in a name into spaces', () => {
+    const [request] = parseRequests(CLEAN_CSV.replace('Żuraw', '"Żuraw\nnad\u00A0Motławą"'));
+
+    expect(request.name).toBe('Żuraw nad Motławą');
+  });
+
   it('is refused with the names of missing columns', () => {
     expect(() => parseText('name,category\nŻuraw,monument')).toThrow('missing column "lat", "lon"');
   });
@@ -117,6 +123,10 @@ describe('GeoJSON', () => {
 
   it('is refused when truncated', () => {
     expect(() => parseText(createGeoJson({}).slice(0, -3))).toThrow('not valid JSON');
+  });
+
+  it('is refused as JSON when a comment precedes it', () => {
+    expect(() => parseText(`// Gdańsk\n${createGeoJson({})}`)).toThrow('not valid JSON');
   });
 
   it('never loses a valid feature to a corrupt one', () => {

@@ -6,11 +6,12 @@ import { parsePlaceRow, type RowDefaults, type RowResult } from './placeRow.ts';
 export type ParsedRow = { label: string } & RowResult;
 
 const REQUIRED_COLUMNS: Column[] = ['name', 'category', 'lat', 'lon'];
+const GEOJSON_PATTERN = /^\s*\{|"type"\s*:\s*"Feature/;
 
 /** Parses GeoJSON or CSV. A fault in a row is that row's error; one in the whole file is thrown. */
 export function parsePlaceFile(bytes: Uint8Array, defaults: RowDefaults = {}): ParsedRow[] {
   const text = decodeUtf8(bytes);
-  const { columns, rows } = /^\s*(\[\s*)?\{/.test(text)
+  const { columns, rows } = GEOJSON_PATTERN.test(text)
     ? readGeoJsonTable(text)
     : readCsvTable(text);
   if (defaults.category) columns.add('category');

@@ -49,6 +49,7 @@ export function parsePlaceRow(values: RowValues, defaults: RowDefaults): RowResu
   const translation = { name: values.nameEn ?? values.name, description: values.descriptionEn };
   const result = createPlaceRequestSchema.safeParse({
     ...values,
+    name: values.name?.replace(/\s+/g, ' '),
     id: idSchema.safeParse(values.id).data ?? derivePlaceId(values.name ?? '', lat, lon),
     category: values.category ? findCategory(values.category) : defaults.category,
     lat,

@@ -70,17 +70,19 @@ async function findPublishedByName(
   { terms, near }: NameQuery,
 ): Promise<Place[]> {
   const selectCandidates = selectPlaces(database).where(isPublished).limit(SEARCH_CANDIDATE_LIMIT);
-  const matches = await selectCandidates.where(matchTerms(terms)).execute();
-  if (matches.length < SEARCH_CANDIDATE_LIMIT) return matches;
-
-  const prefixMatches = await selectCandidates
+  const candidates = await selectCandidates
     .where('searchText', 'like', ` ${terms.join(' ')}%`)
     .orderBy('searchText')
     .execute();
-  const nearbyMatches = near
-    ? await selectCandidates.where('id', 'in', selectNearbyMatchIds(terms, near)).execute()
-    : [];
-  const candidates = [...matches, ...prefixMatches, ...nearbyMatches];
+  if (candidates.length < SEARCH_CANDIDATE_LIMIT) {
+    const matches = await selectCandidates.where('id', 'in', selectFirstMatchIds(terms)).execute();
+    if (matches.length < SEARCH_CANDIDATE_LIMIT) return matches;
+    candidates.push(...matches);
+  }
+  if (near) {
+    const nearbyMatchIds = selectNearbyMatchIds(terms, near);
+    candidates.push(...(await selectCandidates.where('id', 'in', nearbyMatchIds).execute()));
+  }
   return [...new Map(candidates.map((place) => [place.id, place])).values()];
 }
 
@@ -88,6 +90,16 @@ async function findPublishedByName(
 function matchTerms(terms: string[]): Expression<SqlBool> {
   const conditions = terms.map((term) => sql`search_text LIKE ${`% ${term}%`}`);
   return sql<SqlBool>`${sql.join(conditions, sql` AND `)}`;
+}
+
+/** MATERIALIZED hides the limit from the planner, which would bet on a scan of the whole table. */
+function selectFirstMatchIds(terms: string[]): Expression<string> {
+  return sql<string>`(
+    WITH matches AS MATERIALIZED (
+      SELECT id FROM places WHERE ${isPublished} AND ${matchTerms(terms)}
+    )
+    SELECT id FROM matches LIMIT ${SEARCH_CANDIDATE_LIMIT}
+  )`;
 }
 
 function selectNearbyMatchIds(terms: string[], { lat, lon }: Coordinates): Expression<string> {

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache';
 import {
   getBoundingBoxAround,
   isInBoundingBox,
@@ -6,11 +5,11 @@ import {
   measureDistanceToLineM,
   type Coordinates,
 } from '../../geo/coordinates.ts';
-import { formatTileKey, getTileRange, listTiles } from '../map/tileGrid.ts';
+import { getTileRange, listTiles } from '../map/tileGrid.ts';
 import type { TileCoordinates, TileSource } from '../map/tileSource.ts';
 import { COVERAGE_AREA } from '../places/placeRules.ts';
 import type { AddressSuggestion } from './addresses.schema.ts';
-import { readTileFeatures, type Locality, type TileFeatures } from './tileFeatures.ts';
+import { readLocalities, readStreets, type Locality } from './tileFeatures.ts';
 
 export interface AddressService {
   suggestAddress(position: Coordinates): Promise<AddressSuggestion>;
@@ -24,46 +23,33 @@ interface SearchArea {
 const STREET_SEARCH_AREA: SearchArea = { zoom: 15, radiusM: 200 };
 const VILLAGE_SEARCH_AREA: SearchArea = { zoom: 12, radiusM: 3000 };
 const CITY_SEARCH_AREA: SearchArea = { zoom: 8, radiusM: 20_000 };
-const MAX_CACHED_TILE_COUNT = 128;
 /** A position further than this many of a locality's radii from its centre is not in it. */
 const MAX_LOCALITY_RADIUS_MULTIPLE = 3;
 
 export function createAddressService(tileSource: TileSource): AddressService {
-  const featureCache = new LRUCache<string, TileFeatures, TileCoordinates>({
-    max: MAX_CACHED_TILE_COUNT,
-    fetchMethod: (_key, _staleFeatures, { context }) => readTileFeatures(tileSource, context),
-    ignoreFetchAbort: true,
-  });
-
-  function readTilesAround(
+  async function readFeaturesAround<Feature>(
     position: Coordinates,
     { zoom, radiusM }: SearchArea,
-  ): Promise<TileFeatures[]> {
-    const range = getTileRange(
-      getBoundingBoxAround(position, radiusM),
-      Math.min(zoom, tileSource.maxZoom),
-    );
-    return Promise.all(
-      listTiles(range).map((tile) =>
-        featureCache.forceFetch(formatTileKey(tile), { context: tile }),
-      ),
-    );
+    readFeatures: (source: TileSource, tile: TileCoordinates) => Promise<Feature[]>,
+  ): Promise<Feature[]> {
+    const bbox = getBoundingBoxAround(position, radiusM);
+    const tiles = listTiles(getTileRange(bbox, Math.min(zoom, tileSource.maxZoom)));
+    return (await Promise.all(tiles.map((tile) => readFeatures(tileSource, tile)))).flat();
   }
 
   async function findStreetName(position: Coordinates): Promise<string | null> {
-    const tiles = await readTilesAround(position, STREET_SEARCH_AREA);
     return findNameWithLowestScore(
-      tiles.flatMap((tile) => tile.streets),
+      await readFeaturesAround(position, STREET_SEARCH_AREA, readStreets),
       (street) => measureDistanceToLineM(position, street.line),
       STREET_SEARCH_AREA.radiusM,
     );
   }
 
   async function findLocalityName(position: Coordinates): Promise<string | null> {
-    const villageTiles = await readTilesAround(position, VILLAGE_SEARCH_AREA);
-    const cityTiles = await readTilesAround(position, CITY_SEARCH_AREA);
+    const villages = await readFeaturesAround(position, VILLAGE_SEARCH_AREA, readLocalities);
+    const cities = await readFeaturesAround(position, CITY_SEARCH_AREA, readLocalities);
     return findNameWithLowestScore(
-      [...villageTiles, ...cityTiles].flatMap((tile) => tile.localities),
+      [...villages, ...cities],
       (locality) => measureDistanceM(position, locality) / estimateRadiusM(locality),
       MAX_LOCALITY_RADIUS_MULTIPLE,
     );

@@ -5,7 +5,7 @@ import { PbfReader } from 'pbf';
 import type { Coordinates } from '../../geo/coordinates.ts';
 import type { TileCoordinates, TileSource } from '../map/tileSource.ts';
 
-export interface Street {
+interface Street {
   name: string;
   line: Coordinates[];
 }
@@ -13,11 +13,6 @@ export interface Street {
 export interface Locality extends Coordinates {
   name: string;
   population: number;
-}
-
-export interface TileFeatures {
-  streets: Street[];
-  localities: Locality[];
 }
 
 const STREET_KINDS = new Set<unknown>(['highway', 'major_road', 'minor_road', 'path', 'other']);
@@ -32,24 +27,30 @@ const NON_SETTLEMENT_KIND_DETAILS = new Set<unknown>([
 
 const gunzipAsync = promisify(gunzip);
 
-/** Decodes the named streets and settlements of one tile. */
-export async function readTileFeatures(
+export async function readStreets(
   tileSource: TileSource,
   tile: TileCoordinates,
-): Promise<TileFeatures> {
-  const compressedTile = await tileSource.getTile(tile);
-  if (!compressedTile) return { streets: [], localities: [] };
-  const vectorTile = new VectorTile(new PbfReader(await gunzipAsync(compressedTile)));
-  return {
-    streets: listNamedFeatures(vectorTile, 'roads').flatMap((road) => toStreets(road, tile)),
-    localities: listNamedFeatures(vectorTile, 'places').flatMap((place) =>
-      toLocalities(place, tile),
-    ),
-  };
+): Promise<Street[]> {
+  const roads = await readNamedFeatures(tileSource, tile, 'roads');
+  return roads.flatMap((road) => toStreets(road, tile));
 }
 
-function listNamedFeatures(vectorTile: VectorTile, layerName: string): VectorTileFeature[] {
-  const layer = vectorTile.layers[layerName];
+export async function readLocalities(
+  tileSource: TileSource,
+  tile: TileCoordinates,
+): Promise<Locality[]> {
+  const places = await readNamedFeatures(tileSource, tile, 'places');
+  return places.flatMap((place) => toLocalities(place, tile));
+}
+
+async function readNamedFeatures(
+  tileSource: TileSource,
+  tile: TileCoordinates,
+  layerName: string,
+): Promise<VectorTileFeature[]> {
+  const compressedTile = await tileSource.getTile(tile);
+  if (!compressedTile) return [];
+  const layer = new VectorTile(new PbfReader(await gunzipAsync(compressedTile))).layers[layerName];
   if (!layer) return [];
   const features = Array.from({ length: layer.length }, (_, index) => layer.feature(index));
   return features.filter((feature) => feature.properties.name);

@@ -26,6 +26,9 @@ const EXTENSION_BY_AUDIO_TYPE = new Map([
   ['wav', 'wav'],
 ]);
 
+// No photo is processed twice, so the operation cache would only hold memory.
+sharp.cache(false);
+
 /** Decides an upload's kind from its content, validates it and returns the bytes to store. */
 export async function processUpload(bytes: Buffer): Promise<ProcessedUpload> {
   if (bytes.length === 0 || bytes.toString('utf8', 0, 1) === '{') {

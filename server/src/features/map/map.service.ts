@@ -13,7 +13,7 @@ export interface MapService {
   getGzipGlyphs(fontStack: string, range: string): Promise<Buffer>;
 }
 
-const BODY_CACHE_SIZE_BYTES = 32 * 1024 * 1024;
+const BODY_CACHE_SIZE_BYTES = 16 * 1024 * 1024;
 const EMPTY_TILE = Buffer.alloc(0);
 
 export function createMapService(tileSource: TileSource, publicBaseUrl: string): MapService {

@@ -26,8 +26,9 @@ const EXTENSION_BY_AUDIO_TYPE = new Map([
   ['wav', 'wav'],
 ]);
 
-// No photo is processed twice, so the operation cache would only hold memory.
+// No photo is processed twice, and each further thread fragments the native heap.
 sharp.cache(false);
+sharp.concurrency(1);
 
 /** Decides an upload's kind from its content, validates it and returns the bytes to store. */
 export async function processUpload(bytes: Buffer): Promise<ProcessedUpload> {

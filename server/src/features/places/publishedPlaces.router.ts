@@ -5,7 +5,7 @@ import { getCellRange } from './clusterGrid.ts';
 import { placeOperations } from './places.schema.ts';
 import type { PublishedPlaceService } from './publishedPlaces.service.ts';
 
-const BODY_CACHE_SIZE_BYTES = 32 * 1024 * 1024;
+const BODY_CACHE_SIZE_BYTES = 16 * 1024 * 1024;
 
 /** Must run before registerPlaceRoutes, whose `/places/:id` also matches these paths. */
 export function registerPublishedPlaceRoutes(api: ApiRouter, service: PublishedPlaceService): void {

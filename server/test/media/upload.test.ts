@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -100,6 +100,16 @@ describe('audio upload', () => {
       audioDurationS: 7,
     });
   });
+
+  it.each(['M4A ', 'mp42', 'isom'])(
+    'in an MP4 container of brand "%s" is stored as M4A',
+    async (brand) => {
+      const clip = await readFile(new URL('../../dev/seed/clips/barbican.pl.m4a', import.meta.url));
+      clip.write(brand, clip.indexOf('ftyp') + 4);
+
+      expect(await uploadFile(user, clip)).toMatch(/\.m4a$/);
+    },
+  );
 
   it('is refused without samples', async () => {
     await expectRefusal(postFile(user, createWav(0)), 422, 'invalid_media');

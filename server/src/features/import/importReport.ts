@@ -6,7 +6,7 @@ import type {
   PlaceImportService,
 } from './placeImport.service.ts';
 
-export type ReportEntry = { label: string; request?: CreatePlaceRequest } & ImportOutcome;
+type ReportEntry = { label: string; request?: CreatePlaceRequest } & ImportOutcome;
 
 const PREVIEW_ROW_COUNT = 10;
 

@@ -3,7 +3,7 @@ import { Compression, PMTiles, SharedPromiseCache, TileType, type Source } from 
 import { z } from 'zod';
 import type { TileSource } from './tileSource.ts';
 
-export interface PmtilesTileSource extends TileSource {
+interface PmtilesTileSource extends TileSource {
   close(): Promise<void>;
 }
 

@@ -2,7 +2,7 @@ import type { BoundingBox, Coordinates } from '../../geo/coordinates.ts';
 import type { TileCoordinates } from './tileSource.ts';
 
 /** Inclusive range of tiles at one zoom. */
-export interface TileRange {
+interface TileRange {
   z: number;
   minX: number;
   minY: number;

@@ -5,7 +5,7 @@ import { ApiError } from '../../http/errors.ts';
 import type { MediaUpload } from './media.schema.ts';
 import { validateTrackFile } from './trackFile.ts';
 
-export interface ProcessedUpload extends Omit<MediaUpload, 'path'> {
+interface ProcessedUpload extends Omit<MediaUpload, 'path'> {
   extension: string;
   bytes: Buffer;
   thumbnailBytes?: Buffer;

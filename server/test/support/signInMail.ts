@@ -34,6 +34,6 @@ export async function startSmtpServer(options = {}) {
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
     mails,
-    stop: () => new Promise((resolve) => smtpServer.close(resolve)),
+    stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };
 }

@@ -7,6 +7,7 @@ import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { create as createAxios } from 'axios';
 import { Client } from 'pg';
+import { fetchSignInMails } from '../dev/devMail';
 
 const SERVER_DIRECTORY = resolve(__dirname, '../server');
 
@@ -80,16 +81,19 @@ export async function startDevServer({ port = 0, sampleDataDirectory = undefined
   });
   const http = createAxios({ baseURL: apiUrl });
 
-  /** Signs in by mailed code. Resolves to `{ sessionToken, profile }`. */
-  async function signIn(email = `${randomUUID()}@example.test`) {
+  async function requestSignInCode(email) {
     await http.post('/auth/magic', { email, language: 'en' });
-    const mail = (await http.get('/dev/mail')).data.findLast(({ to }) => to === email);
-    const [code] = mail.text.match(/(?<!\S)\d{6}\b/);
-    return (await http.post('/auth/verify', { email, code })).data;
+    return (await fetchSignInMails(apiUrl)).findLast((mail) => mail.email === email).code;
+  }
+
+  /** Resolves to `{ sessionToken, profile }`. */
+  async function signIn(email = `${randomUUID()}@example.test`) {
+    return (await http.post('/auth/verify', { email, code: await requestSignInCode(email) })).data;
   }
 
   return {
     apiUrl,
+    requestSignInCode,
     signIn,
     stopServer,
     setFaults: (faultConfig) => http.put('/dev/faults', faultConfig),

@@ -47,12 +47,13 @@ export function createDownloadRunner(dependencies: RunDependencies): DownloadRun
     download: Download,
     signal: AbortSignal,
   ): Promise<Partial<Download>> {
+    const earlierKeys = storage.listCachedKeys(download);
     try {
       const outcome = await runDownload(dependencies, download, signal);
       if (outcome !== 'incomplete') return { status: outcome, isMeteredAllowed: false };
     } catch (error) {
       if (error instanceof StorageFullError) {
-        await storage.freeSpaceForTracks(download.id);
+        await storage.freeSpaceForTracks(download.id, earlierKeys);
         const downloadedBytes = storage.measureSizeBytes([
           repository.findDownload(download.id) ?? download,
         ]);

@@ -14,8 +14,10 @@ export interface DownloadStorage {
   measureSizeBytes(downloads: readonly Download[]): number;
   /** Deletes the download's other packs, and its other files unless another download uses them. */
   retainOnly(id: string, mediaPaths: string[], packNames: string[]): Promise<void>;
-  /** After a download has filled the disk, deletes its least important data. */
-  freeSpaceForTracks(id: string): Promise<void>;
+  /** The paths of the download's cached files and the names of its complete packs. */
+  listCachedKeys(download: Download): Set<string>;
+  /** After a download has filled the disk, deletes its least important data except `keptKeys`. */
+  freeSpaceForTracks(id: string, keptKeys: Set<string>): Promise<void>;
   /** The oldest Free Ride areas that exceed the storage limits. */
   listExcessAreas(): Download[];
 }
@@ -75,17 +77,23 @@ export function createDownloadStorage(
       }
     },
 
-    async freeSpaceForTracks(id) {
+    listCachedKeys: ({ mediaPaths, sizeBytesByPackName }) =>
+      new Set([
+        ...mediaPaths.filter((path) => mediaCache.getCachedSizeBytes(path) !== undefined),
+        ...Object.keys(sizeBytesByPackName).filter((name) => sizeBytesByPackName[name] !== null),
+      ]),
+
+    async freeSpaceForTracks(id, keptKeys) {
       const download = repository.findDownload(id);
       if (!download) return;
       let freedBytes = 0;
       for (const [name, sizeBytes] of Object.entries(download.sizeBytesByPackName).reverse()) {
-        if (freedBytes >= TRACK_RESERVE_BYTES) return;
+        if (freedBytes >= TRACK_RESERVE_BYTES || keptKeys.has(name)) continue;
         freedBytes += sizeBytes ?? 0;
         await deletePack(id, name);
       }
       for (const path of listUnsharedCachedPaths(download).reverse()) {
-        if (freedBytes >= TRACK_RESERVE_BYTES) return;
+        if (freedBytes >= TRACK_RESERVE_BYTES || keptKeys.has(path)) continue;
         freedBytes += mediaCache.getCachedSizeBytes(path) ?? 0;
         await mediaCache.deleteMedia(path);
       }

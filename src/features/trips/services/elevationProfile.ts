@@ -4,7 +4,9 @@ import type { TrackPoint } from '../types';
 /** GPS elevation is noisy, so the points of each stretch of this length are averaged. */
 const SAMPLE_LENGTH_M = 50;
 /** A smaller change of direction counts as noise, not as a climb or a descent. */
-const MIN_CLIMB_M = 7;
+const MIN_CLIMB_M = 10;
+/** Samples on each side in the median, which removes spikes up to this many samples wide. */
+const MEDIAN_RADIUS = 5;
 const MAX_CHART_POINT_COUNT = 200;
 
 interface ElevationSample {
@@ -41,6 +43,18 @@ function sampleElevations(points: readonly TrackPoint[]): ElevationSample[] {
   }));
 }
 
+function removeSpikes(samples: ElevationSample[]): ElevationSample[] {
+  return samples.map((sample, index) => {
+    // A symmetric window leaves a steady slope unchanged, also at the track's ends.
+    const radius = Math.min(MEDIAN_RADIUS, index, samples.length - 1 - index);
+    const elevationsM = samples
+      .slice(index - radius, index + radius + 1)
+      .map(({ elevationM }) => elevationM)
+      .sort((first, second) => first - second);
+    return { ...sample, elevationM: elevationsM[radius] ?? sample.elevationM };
+  });
+}
+
 function sumAscentM(elevationsM: readonly number[]): number {
   let ascentM = 0;
   let isClimbing = false;
@@ -70,7 +84,7 @@ function selectChartPoints(samples: ElevationSample[]): ElevationProfile['chartP
 
 /** Null when the track has too little elevation data to draw. */
 export function createElevationProfile(points: readonly TrackPoint[]): ElevationProfile | null {
-  const samples = sampleElevations(points);
+  const samples = removeSpikes(sampleElevations(points));
   if (samples.length < 2) return null;
   const elevationsM = samples.map(({ elevationM }) => elevationM);
   return {

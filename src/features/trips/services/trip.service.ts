@@ -26,13 +26,6 @@ export function createTripService(dependencies: TripDependencies): TripService {
     });
   }
 
-  async function storeAndEnqueueTrip(trip: LocalTrip): Promise<void> {
-    await trips.writeTrip(trip);
-    if (trip.trackPath === null && trips.findTrip(trip.id)) {
-      await tripSync.enqueueTrip('saveTrip', trip);
-    }
-  }
-
   async function completeTrip(trip: LocalTrip): Promise<LocalTrip> {
     const points = await tracks.readTrack(trip.id);
     return {
@@ -57,9 +50,10 @@ export function createTripService(dependencies: TripDependencies): TripService {
     restoreState: trips.restoreTrips,
     appendTrackPoints: tracks.appendPoints,
     deleteTrack: tracks.deleteTrack,
+    refreshTrips: tripSync.pullTrips,
 
     async saveTrip(trip) {
-      await storeAndEnqueueTrip(trips.findTrip(trip.id) ?? (await completeTrip(trip)));
+      await tripSync.storeAndEnqueueTrip(trips.findTrip(trip.id) ?? (await completeTrip(trip)));
     },
 
     async deleteTrip(trip) {
@@ -68,14 +62,11 @@ export function createTripService(dependencies: TripDependencies): TripService {
       await trips.deleteTrip(trip.id);
     },
 
-    async refreshTrips() {
-      const { profile, sessionToken } = sessionStore.getState();
-      if (profile && sessionToken) await tripSync.pullTrips(profile.id);
-    },
-
     async adoptGuestTrips() {
       const ownerId = getAccountId();
-      for (const trip of trips.listTrips(null)) await storeAndEnqueueTrip({ ...trip, ownerId });
+      for (const trip of trips.listTrips(null)) {
+        await tripSync.storeAndEnqueueTrip({ ...trip, ownerId });
+      }
     },
 
     async exportGpx(trip) {

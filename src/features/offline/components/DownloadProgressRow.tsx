@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppButton, AppText, Icon, IconTile, ProgressBar } from '@/shared/components';
 import { fontFamilies, heights, spacing } from '@/shared/design/tokens';
-import { formatFileSize } from '@/shared/i18n/format';
+import { formatFileSize, formatNumber } from '@/shared/i18n/format';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useDownloadService } from '../hooks/useDownloadService';
 import { getCompletedPercent, isRunning } from '../services/downloadStatus';
 import type { Download } from '../types';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
 
 const APPEARANCES = {
   planning: { icon: 'tray-arrow-down', tone: 'secondary', action: null },
@@ -55,9 +57,15 @@ export function DownloadProgressRow({
   const phase = getPhase(download);
   const { icon, tone, action } = APPEARANCES[phase];
   const heading = title ?? t(`phases.${phase}.title`);
-  const detail = t(`phases.${phase}.detail`, {
+  const hasNoClips = clipCount === 0 && (phase === 'downloading' || phase === 'complete');
+  const detailKey = hasNoClips
+    ? (`phases.${phase}.detailWithoutClips` as const)
+    : (`phases.${phase}.detail` as const);
+  const detail = t(detailKey, {
     clips: t('clipCount', { count: clipCount }),
     clipProgress: t('clipProgress', { cachedClipCount, count: clipCount }),
+    downloadedMegabytes: formatNumber(downloadedBytes / BYTES_PER_MEGABYTE, language, 1),
+    totalMegabytes: formatNumber(estimatedBytes / BYTES_PER_MEGABYTE, language, 1),
     downloadedSize: formatFileSize(downloadedBytes, language),
     totalSize: formatFileSize(estimatedBytes, language),
     missingSize: formatFileSize(estimatedBytes - downloadedBytes, language),

@@ -34,10 +34,10 @@ export const ElevationChart = memo(function ElevationChart({
   if (!profile) return null;
 
   const { chartPoints, minElevationM, maxElevationM, ascentM, descentM } = profile;
-  const axisMinM = (Math.ceil(minElevationM / AXIS_STEP_M) - 1) * AXIS_STEP_M;
+  const axisMinM = (Math.round(minElevationM / AXIS_STEP_M) - 1) * AXIS_STEP_M;
   const axisMaxM = Math.max(
     axisMinM + MIN_AXIS_RANGE_M,
-    (Math.floor(maxElevationM / AXIS_STEP_M) + 1) * AXIS_STEP_M,
+    (Math.round(maxElevationM / AXIS_STEP_M) + 1) * AXIS_STEP_M,
   );
   const line = chartPoints
     .map(({ distanceFraction, elevationM }) => [

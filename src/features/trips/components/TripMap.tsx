@@ -119,7 +119,7 @@ export function TripMap({ trip, points, logItems, height }: TripMapProps): React
 }
 
 const styles = StyleSheet.create({
-  attribution: { bottom: CARD_OVERLAP + spacing.xs },
+  attribution: { left: spacing.lg, bottom: CARD_OVERLAP + spacing.xs },
   // To the left of the delete button of `TripDetailBar`.
   expandButton: { position: 'absolute', right: spacing.lg + heights.target + spacing.sm },
   closeButton: { position: 'absolute', left: spacing.lg },

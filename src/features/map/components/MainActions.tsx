@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsTourActive } from '@/features/tour/ui';
 import { AppButton } from '@/shared/components';
 import { FLOATING_SHADOW } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
@@ -9,13 +10,16 @@ import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 export function MainActions({ isLocationBlocked }: { isLocationBlocked: boolean }): ReactElement {
   const { t } = useTranslation(['common', 'map']);
   const navigation = useRootNavigation();
+  const isTourActive = useIsTourActive();
   return (
     <View style={styles.row}>
       <AppButton
-        label={t('freeRide')}
-        icon="play"
-        isDisabled={isLocationBlocked}
-        onPress={() => navigation.navigate('TourPreparation')}
+        label={t(isTourActive ? 'map:backToTour' : 'freeRide')}
+        icon={isTourActive ? 'navigation' : 'play'}
+        isDisabled={isLocationBlocked && !isTourActive}
+        onPress={() =>
+          isTourActive ? navigation.navigate('ActiveTour') : navigation.navigate('TourPreparation')
+        }
         style={styles.tourButton}
       />
       <AppButton

@@ -253,6 +253,12 @@ describe('search', () => {
   });
 });
 
+test('Free Ride opens the tour preparation', async () => {
+  const { navigation } = await renderLoadedMap();
+  await pressButton('Free Ride');
+  expect(navigation.getCurrentRoute().name).toBe('TourPreparation');
+});
+
 test('the mode toggle changes the default mode', async () => {
   const { services } = await renderLoadedMap();
   await fireEvent.press(screen.getByRole('radio', { name: 'Walk' }));

@@ -30,29 +30,32 @@ test('map with places', async ({ page, phone, translate, captureScreen }) => {
 
 test('map without places', async ({ page, phone, api, translate, captureScreen }) => {
   await api.setFaults([{ kind: 'error', path: '/places' }]);
-  await phone.launchAsGuest({ position: { lat: 50.15, lon: 20.15 } });
+  await phone.launchAsGuest({ position: GRODZKA_STREET });
   await expect(page.getByText(translate('map:loadFailed'))).toBeVisible();
   await captureScreen('map', 'error');
 
   await phone.updateSettings({ isAirplaneMode: true });
   await captureScreen('map', 'offline-empty');
 
-  await api.setFaults([{ kind: 'slow', path: '/places', delayMs: 4000 }]);
+  await page.route(/\/places\?/, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await phone.updateSettings({ isAirplaneMode: false });
-  await captureScreen('map', 'loading');
-  await api.setFaults([]);
   await expect(page.getByText(translate('map:nearby.emptyTitle'))).toBeVisible();
   await captureScreen('map', 'empty');
 });
 
 test('map without full location access', async ({ phone, captureScreen }) => {
-  await phone.launchAsGuest({ access: { foreground: 'denied' } });
+  await phone.launchAsGuest({ access: { foreground: 'denied' }, hasGpsSignal: false });
   await captureScreen('map', 'permission-denied');
   await phone.setAccess({ isServiceEnabled: false });
   await captureScreen('map', 'location-off');
   await phone.setAccess({ foreground: 'undetermined', isServiceEnabled: true });
   await captureScreen('map', 'permission-explanation');
-  await phone.setAccess({ foreground: 'granted', isPrecise: false });
+  await phone.setAccess({ foreground: 'granted' });
+  await captureScreen('map', 'loading');
+  await phone.setAccess({ isPrecise: false });
+  await phone.updateSettings({ hasGpsSignal: true });
   await expect(phone.page.getByRole('button', { name: /5 km/ })).toBeVisible();
   await captureScreen('map', 'approximate-location');
 });

@@ -76,7 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     height: heights.chip,
     borderRadius: radii.pill,
-    paddingLeft: 6,
-    paddingRight: spacing.sm,
+    paddingHorizontal: 6,
   },
 }));

@@ -85,7 +85,7 @@ export const NearbySheet = memo(function NearbySheet({
           )}
           initialNumToRender={9}
           windowSize={5}
-          ItemSeparatorComponent={RowDivider}
+          ItemSeparatorComponent={isExpanded ? RowDivider : undefined}
           ListEmptyComponent={
             <NearbyPlaceholder nearby={nearby} isFiltered={categories.length > 0} />
           }

@@ -56,6 +56,11 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { justifyContent: 'center', minHeight: heights.target, minWidth: heights.target },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: heights.target,
+    minWidth: heights.target,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { LatLon, MapCamera, MapPadding } from '@/platform';
 import { isWithinBounds, measureDistanceM, POLAND_BOUNDS } from '@/shared/geo';
 import { useCoreServices } from '@/shared/services/useCoreServices';
@@ -23,7 +23,8 @@ export function useMapCamera(
   focusPoint: LatLon | undefined,
 ): MapCameraControl {
   const { store } = useCoreServices().locationService;
-  const [camera, setCamera] = useState<MapCamera>({ bounds: POLAND_BOUNDS, padding });
+  const countryCamera = useMemo(() => ({ bounds: POLAND_BOUNDS, padding }), [padding]);
+  const [camera, setCamera] = useState<MapCamera>();
   // A new object restarts following, and null stops it.
   const [followRequest, setFollowRequest] = useState<{ isExplicit: boolean } | null>({
     isExplicit: false,
@@ -64,7 +65,7 @@ export function useMapCamera(
   }
 
   return {
-    camera,
+    camera: camera ?? countryCamera,
     moveCamera,
     showPoint,
     startFollowing: () => setFollowRequest({ isExplicit: true }),

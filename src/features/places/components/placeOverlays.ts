@@ -21,7 +21,7 @@ const IS_CLUSTER: ExpressionSpecification = ['!', IS_PIN];
 
 /** Summing `placeCount` lets the map merge the server's clusters as well as single places. */
 const CLUSTERING = {
-  radius: 50,
+  radius: 44,
   maxZoom: 17,
   properties: { placeCount: [['+', ['accumulated'], PLACE_COUNT], PLACE_COUNT] },
 };
@@ -130,7 +130,12 @@ function createLabelLayers(sourceId: string, colors: ThemeColors): MapLayer[] {
         'text-allow-overlap': true,
         'text-padding': 10,
       },
-      paint: { 'text-color': colors.onPrimary },
+      // The map's font has no bold weight, so a halo thickens the digits.
+      paint: {
+        'text-color': colors.onPrimary,
+        'text-halo-color': colors.onPrimary,
+        'text-halo-width': 0.35,
+      },
     },
   ];
 }

@@ -1,9 +1,11 @@
 import type { Feature } from 'geojson';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 import type { MapCamera, MapOverlay, MapViewport } from '@/platform';
 import type { Place, PlaceCategory } from '@/shared/api';
 import { useThemeColors } from '@/shared/design/theme';
+import { useVisibleStore } from '@/shared/hooks/useVisibleStore';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { createFeatureCollection } from '@/shared/map';
@@ -53,7 +55,7 @@ export function usePlaceOverlays({
   const { t } = useTranslation('places');
   const colors = useThemeColors();
   const language = useLanguage();
-  const { findPlace } = usePlaceService();
+  const { store, findPlace, listCellPlaces } = usePlaceService();
   const { content, ...loadState } = useViewportContent(viewport, categories);
   const layers = useMemo(
     () => createPlaceLayers('places', colors, { isClustered: true }),
@@ -61,20 +63,21 @@ export function usePlaceOverlays({
   );
   const pendingLayers = useMemo(() => createPlaceLayers('pending-places', colors), [colors]);
 
-  const data = usePlaceQuery(
-    useCallback(
-      ({ listCellPlaces }: PlaceService) =>
-        createFeatureCollection(
-          content.clusters?.map(createClusterFeature) ??
-            listCellPlaces(content.cellIds)
-              .filter(
-                (place) => place.status === 'published' && matchesCategories(place, categories),
-              )
-              .filter(({ id }) => !hiddenPlaceIds?.includes(id))
-              .map((place) => createPlaceFeature(place, getLocalizedName(place, language))),
-        ),
-      [content, categories, hiddenPlaceIds, language],
-    ),
+  // Compared by element, so that a download of other cells does not make the map cluster again.
+  const places = useVisibleStore(
+    store,
+    useShallow(() => listCellPlaces(content.cellIds)),
+  );
+  const data = useMemo(
+    () =>
+      createFeatureCollection(
+        content.clusters?.map(createClusterFeature) ??
+          places
+            .filter((place) => place.status === 'published' && matchesCategories(place, categories))
+            .filter(({ id }) => !hiddenPlaceIds?.includes(id))
+            .map((place) => createPlaceFeature(place, getLocalizedName(place, language))),
+      ),
+    [content.clusters, places, categories, hiddenPlaceIds, language],
   );
   const pendingData = usePlaceQuery(
     useCallback(

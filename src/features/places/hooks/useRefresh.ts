@@ -25,8 +25,9 @@ export function useRefresh<Result>(refresh: RefreshFunction<Result>, delayMs = 0
   const isOnline = useIsOnline();
   const isVisible = useIsVisible();
   const [retryCount, setRetryCount] = useState(0);
+  const attemptKey = `${retryCount}-${isOnline}`;
   const [lastRun, setLastRun] = useState<
-    RefreshOutcome<Result> & { refresh: RefreshFunction<Result>; retryCount: number }
+    RefreshOutcome<Result> & { refresh: RefreshFunction<Result>; attemptKey: string }
   >();
 
   useEffect(() => {
@@ -36,7 +37,7 @@ export function useRefresh<Result>(refresh: RefreshFunction<Result>, delayMs = 0
     function finishRun(outcome: RefreshOutcome<Result>): void {
       if (outcome.error && !(outcome.error instanceof ApiError))
         logError('Refreshing places', outcome.error);
-      if (!abortController.signal.aborted) setLastRun({ ...outcome, refresh, retryCount });
+      if (!abortController.signal.aborted) setLastRun({ ...outcome, refresh, attemptKey });
     }
 
     function startRun(): void {
@@ -52,12 +53,12 @@ export function useRefresh<Result>(refresh: RefreshFunction<Result>, delayMs = 0
       clearTimeout(timer);
       abortController.abort();
     };
-  }, [refresh, delayMs, retryCount, isVisible, isOnline]);
+  }, [refresh, delayMs, attemptKey, isVisible]);
 
   return {
     result: lastRun?.result,
     error: lastRun?.error,
-    isPending: lastRun?.refresh !== refresh || lastRun.retryCount !== retryCount,
+    isPending: lastRun?.refresh !== refresh || lastRun.attemptKey !== attemptKey,
     retryRefresh: () => setRetryCount(retryCount + 1),
   };
 }

@@ -39,10 +39,11 @@ export function useViewportContent(
     },
     [placeService, viewport, categories],
   );
-  const { result: isComplete = true, retryRefresh } = useRefresh(
-    loadContent,
-    viewport?.isUserGesture ? GESTURE_DEBOUNCE_MS : 0,
-  );
+  const {
+    result: isComplete = true,
+    isPending,
+    retryRefresh,
+  } = useRefresh(loadContent, viewport?.isUserGesture ? GESTURE_DEBOUNCE_MS : 0);
 
-  return { content, isIncomplete: !isComplete, reloadPlaces: retryRefresh };
+  return { content, isIncomplete: !isPending && !isComplete, reloadPlaces: retryRefresh };
 }

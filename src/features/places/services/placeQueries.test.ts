@@ -34,7 +34,7 @@ const getPlaceId = ({ place }) => place.id;
 
 test('findPlacesWithin equals a linear scan across cell edges', async () => {
   const placeService = await loadPlaces(scatteredPlaces);
-  fc.assert(
+  await fc.assert(
     fc.property(pointArbitrary, radiusArbitrary, (center, radiusM) => {
       const expectedIds = scanPlaces(center, radiusM).map(getPlaceId);
       expect(placeService.findPlacesWithin(center, radiusM).map(getPlaceId)).toEqual(expectedIds);
@@ -46,7 +46,7 @@ test('findPlacesWithin equals a linear scan across cell edges', async () => {
 test('findNearestPlace equals a linear scan across cell edges', async () => {
   const placeService = await loadPlaces(scatteredPlaces);
   const isNature = (place) => place.category === 'nature';
-  fc.assert(
+  await fc.assert(
     fc.property(pointArbitrary, radiusArbitrary, (center, radiusM) => {
       const expected = scanPlaces(center, radiusM).find(({ place }) => isNature(place));
       expect(placeService.findNearestPlace(center, radiusM, isNature)).toEqual(expected);

@@ -30,6 +30,7 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactEle
           <Touchable
             key={category}
             role="checkbox"
+            aria-label={t(`categories.${category}`)}
             aria-checked={isSelected}
             hitSlop={(heights.target - heights.chip) / 2}
             onPress={() =>

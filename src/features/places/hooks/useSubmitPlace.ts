@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -86,6 +86,14 @@ export function useSubmitPlace(
     if (navigation.isFocused()) closeScreen(point);
   }
 
-  const { runAction, isPending } = useAsyncAction(() => form.handleSubmit(submitValues)());
+  /** An invalid text field takes the focus, but the map and the tiles may be scrolled out of view. */
+  function reportInvalidFields({ name, point, category }: FieldErrors<AddPlaceValues>): void {
+    const message = point?.message ?? category?.message;
+    if (message && !name) showToast(message);
+  }
+
+  const { runAction, isPending } = useAsyncAction(() =>
+    form.handleSubmit(submitValues, reportInvalidFields)(),
+  );
   return { refusal, isSubmitting: isPending, submitForm: runAction };
 }

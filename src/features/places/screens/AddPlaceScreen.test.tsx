@@ -60,6 +60,15 @@ test('the pin stays where the form was opened while the user rides on', async ()
   expect(getSentBody()).toMatchObject(MAIN_SQUARE);
 });
 
+test('an accurate fix replaces an inaccurate first one', async () => {
+  const { adapters, getSentBody } = await renderForm({
+    position: { lat: 50.07, lon: 19.9, accuracyM: 900 },
+  });
+  await act(() => adapters.locationProvider.emitFix(MAIN_SQUARE));
+  await submitForm();
+  expect(getSentBody()).toMatchObject(MAIN_SQUARE);
+});
+
 test('the locate button moves a dropped pin back to the user', async () => {
   const { adapters, getSentBody } = await renderForm();
   await pressMap(adapters, { lat: 50.1, lon: 19.9 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Banner, Touchable } from '@/shared/components';
 import { createThemedStyles } from '@/shared/design/theme';
-import { heights, radii, spacing } from '@/shared/design/tokens';
+import { heights, spacing } from '@/shared/design/tokens';
 import { formatDistance } from '@/shared/i18n/format';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
@@ -21,13 +21,13 @@ export function RefusalBanner({
   const navigation = useRootNavigation();
   if (!duplicate) {
     const tone = code === 'possible_duplicate' ? 'warning' : 'error';
-    return <Banner tone={tone} message={t(`errors:api.${code}`)} style={styles.margins} />;
+    return <Banner tone={tone} message={t(`errors:api.${code}`)} style={styles.banner} />;
   }
 
   const name = getLocalizedName(duplicate.place, language);
   const distance = formatDistance(duplicate.distanceM, language);
   return (
-    <View style={[styles.margins, styles.duplicate]}>
+    <View style={styles.duplicate}>
       <Banner
         tone="warning"
         title={t('add.duplicateTitle', { name, distance })}
@@ -47,11 +47,10 @@ export function RefusalBanner({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  margins: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  banner: { borderRadius: 0 },
   duplicate: {
     flexDirection: 'row',
     backgroundColor: colors.warningContainer,
-    borderRadius: radii.card,
   },
   duplicateText: { flex: 1, paddingRight: 0 },
   link: {

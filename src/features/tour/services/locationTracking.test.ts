@@ -20,6 +20,15 @@ test.each([
   expect(app.getTour().warnings).toEqual([expectedWarning]);
 });
 
+test('a start that fails leaves no location registration', async () => {
+  const app = await launchApp();
+  jest.spyOn(app.keyValueStore, 'getItem').mockRejectedValue(new Error('Read failed'));
+  await expect(app.tourController.startTour({ kind: 'freeRide', mode: 'bike' })).rejects.toThrow(
+    'Read failed',
+  );
+  expect(app.locationProvider.getTrackingOptions()).toBeNull();
+});
+
 test('without background permission, the tour runs only while the screen is on', async () => {
   const places = [createPlaceAt('PassedLocked', 500), createPlaceAt('PassedUnlocked', 1300)];
   const app = await startTour({ places, access: { background: 'denied' } });

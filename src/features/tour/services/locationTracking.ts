@@ -1,11 +1,13 @@
 import type { LocationAccess } from '@/platform';
 import { isLocationAvailable } from '@/shared/location/location.service';
+import { logError } from '@/shared/utils/errors';
 import type { TourServices } from './tourServices';
 
 interface LocationTracking {
   startTracking(): Promise<void>;
   /** Registers again in a new process or after a change of permissions, once that is possible. */
   updateTracking(): Promise<void>;
+  /** Never rejects: the next launch removes a leftover registration. */
   stopTracking(): Promise<void>;
   /** Without background permission a tour may run only while the app is visible. */
   isTourAllowedToRun(): boolean;
@@ -44,7 +46,9 @@ export function createLocationTracking({
 
     async stopTracking() {
       registeredAccess = null;
-      await locationProvider.stopTracking();
+      await locationProvider
+        .stopTracking()
+        .catch((error: unknown) => logError('Stopping tracking', error));
     },
   };
 }

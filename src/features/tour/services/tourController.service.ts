@@ -55,7 +55,7 @@ export function createTourController(services: TourServices): TourController {
     run.guide.scheduler.dispose();
     run = null;
     store.setState({ tour: null, savedTripId });
-    await tracking.stopTracking().catch((error: unknown) => logError('Stopping tracking', error));
+    await tracking.stopTracking();
     return savedTripId;
   }
 
@@ -96,9 +96,14 @@ export function createTourController(services: TourServices): TourController {
     await loadStoredTour();
     if (run) return 'alreadyActive';
     if (!isLocationAvailable(await locationService.refreshAccess())) return 'locationUnavailable';
-    await tracking.startTracking();
-    attachRun(await startRun(context, options));
-    return 'started';
+    try {
+      await tracking.startTracking();
+      attachRun(await startRun(context, options));
+      return 'started';
+    } catch (error) {
+      await tracking.stopTracking();
+      throw error;
+    }
   }
 
   function createCommand(applyCommand: (activeRun: TourRun) => void): () => void {

@@ -27,6 +27,8 @@ export interface TourGuide {
   scheduler: AudioScheduler;
   /** Takes one batch of usable fixes, in order. Audio starts for the newest position only. */
   handleFixes(fixes: readonly GuideFix[]): void;
+  /** Starts whatever is due. */
+  advancePlayback(): void;
   skipStop(): void;
   getState(): GuideState;
 }
@@ -44,10 +46,7 @@ export function createTourGuide(
     history,
     getPosition: () => course?.position,
     createFollowUpHint,
-    onChange() {
-      routeProgress.checkCompletion();
-      onChange();
-    },
+    onChange,
   });
   const routeProgress = createRouteProgress(plan, {
     scope,
@@ -71,7 +70,8 @@ export function createTourGuide(
   }
 
   function advancePlayback(): void {
-    routeProgress.checkCompletion();
+    // A pause cancels queued notices, so this one is queued only after the last stop's clip.
+    if (!scheduler.getState().isClipActive) routeProgress.checkCompletion();
     scheduler.advancePlayback();
   }
 
@@ -90,6 +90,7 @@ export function createTourGuide(
 
   return {
     scheduler,
+    advancePlayback,
 
     handleFixes(fixes) {
       const previousAnchor = course?.anchor;

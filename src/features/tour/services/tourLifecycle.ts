@@ -1,6 +1,7 @@
 import { selectAccountId } from '@/shared/api';
 import { getLanguage } from '@/shared/i18n/format';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
+import { logError } from '@/shared/utils/errors';
 import type { TourOptions, TourPlan, TourSession } from '../types';
 import { createTourRun, type TourContext, type TourRun } from './tourRun';
 import type { TourServices } from './tourServices';
@@ -65,27 +66,33 @@ export async function recoverRun(context: TourContext): Promise<TourRun | null> 
   return run;
 }
 
-/** Safe to repeat: after a kill, the `ended` session makes the next launch save the same trip. */
-export async function saveRun({ services, repository }: TourContext, run: TourRun): Promise<void> {
-  const { adapters, tripService } = services;
+function stopRun(run: TourRun): void {
   run.pause('manual');
   run.guide.scheduler.stopAudio();
-  await run.writeQueue.flushWrites();
-  const session = run.getSession();
-  if (session.routeId === null)
-    await repository.saveCooldowns(run.history.listCooldowns(adapters.clock.getTimeMs()));
-  await repository.saveSession({ ...session, status: 'ended' });
-  await tripService.saveTrip(createTripRecord(run));
+}
+
+/** Of a finished tour, only a Free Ride's cooldowns remain. */
+async function clearStoredTour({ services, repository }: TourContext, run: TourRun): Promise<void> {
+  if (run.getSession().routeId === null) {
+    await repository
+      .saveCooldowns(run.history.listCooldowns(services.adapters.clock.getTimeMs()))
+      .catch((error: unknown) => logError('Saving cooldowns', error));
+  }
   await repository.deleteTour();
 }
 
-export async function discardRun(
-  { services, repository }: TourContext,
-  run: TourRun,
-): Promise<void> {
-  run.pause('manual');
-  run.guide.scheduler.stopAudio();
+/** Safe to repeat: after a kill, the `ended` session makes the next launch save the same trip. */
+export async function saveRun(context: TourContext, run: TourRun): Promise<void> {
+  stopRun(run);
+  await run.writeQueue.flushWrites();
+  await context.repository.saveSession({ ...run.getSession(), status: 'ended' });
+  await context.services.tripService.saveTrip(createTripRecord(run));
+  await clearStoredTour(context, run);
+}
+
+export async function discardRun(context: TourContext, run: TourRun): Promise<void> {
+  stopRun(run);
   await run.writeQueue.cancelWrites();
-  await services.tripService.deleteTrack(run.getSession().tripId);
-  await repository.deleteTour();
+  await context.services.tripService.deleteTrack(run.getSession().tripId);
+  await clearStoredTour(context, run);
 }

@@ -97,7 +97,7 @@ export function createTourRun(
     sessionRecorder.checkAutoPause(clock.getTimeMs());
     gpsMonitor.checkSignal(getSession(), clock.getTimeMs());
     narrationPlayer.checkTimeouts();
-    guide.scheduler.advancePlayback();
+    guide.advancePlayback();
   }
 
   async function handleFixes(batch: readonly LocationFix[]): Promise<void> {
@@ -151,19 +151,19 @@ export function createTourRun(
       isMuted = false;
       updateAudioPause();
       queueNotice(notice);
-      guide.scheduler.advancePlayback();
+      guide.advancePlayback();
     },
 
     pause(reason) {
       sessionRecorder.checkAutoPause(clock.getTimeMs());
       sessionRecorder.pause(reason, clock.getTimeMs());
       if (reason === 'screenOff') queueNotice('screenOff');
-      guide.scheduler.advancePlayback();
+      guide.advancePlayback();
     },
 
     resume() {
       sessionRecorder.resume(clock.getTimeMs());
-      guide.scheduler.advancePlayback();
+      guide.advancePlayback();
     },
   };
 }

@@ -18,7 +18,6 @@ interface SchedulerOptions {
 }
 
 export interface AudioScheduler {
-  /** Starts whatever is due. */
   advancePlayback(): void;
   queueNotice(name: NoticeName): void;
   /** Plays at once, and yields to a clip. */
@@ -29,6 +28,7 @@ export interface AudioScheduler {
   repeatClip(): void;
   /** Stops what is playing and drops what is waiting. Call it while paused. */
   stopAudio(): void;
+  /** 0 while something plays and during a pause. */
   getSilenceMs(): number;
   getState(): Pick<GuideState, 'clipPlace' | 'isClipActive'>;
   dispose(): void;
@@ -118,7 +118,8 @@ export function createAudioScheduler(
     queueNotice: (name) => void noticeByTopic.set(TOPIC_BY_NOTICE[name], name),
     playHint: (script, onStart) => playSpeech('hint', script, onStart),
     skipAudio: () => (speech?.handle ?? clipPlayer.getHandle())?.stop(),
-    getSilenceMs: () => (isOutputFree() ? adapters.clock.getTimeMs() - silentSinceMs : 0),
+    getSilenceMs: () =>
+      isOutputFree() && !isPaused ? adapters.clock.getTimeMs() - silentSinceMs : 0,
     getState: () => ({
       clipPlace: clipPlayer.getLastPlace(),
       isClipActive: clipPlayer.getHandle() !== null,

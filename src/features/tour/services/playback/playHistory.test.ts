@@ -58,6 +58,15 @@ test.each([
   expect(app.getPlayedNames()).toEqual(expectedNames);
 });
 
+test('the cooldown outlasts a discarded Free Ride', async () => {
+  const app = await startTour({ places });
+  await app.standStill(MINUTE_MS);
+  await app.tourController.discardTour();
+  await app.tourController.startTour({ kind: 'freeRide', mode: 'bike' });
+  await app.standStill(MINUTE_MS);
+  expect(app.getPlayedNames()).toEqual(['Gate']);
+});
+
 test('the history survives a detour, a catalog refresh and a restart', async () => {
   const killedApp = await startTour({ places, route: createRoute({ places }) });
   await killedApp.travelTo(0, -400);

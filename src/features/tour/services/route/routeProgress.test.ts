@@ -110,6 +110,15 @@ test('after the last stop the app says so once, and keeps recording', async () =
   expect(app.getTour()).toMatchObject({ nextStop: null, distanceM: expect.closeTo(2500, -2) });
 });
 
+test("a pause during the last stop's clip does not lose that notice", async () => {
+  const app = await startRoute(stops.slice(0, 2));
+  await app.travelTo(800);
+  app.tourController.pauseTour();
+  app.tourController.resumeTour();
+  await app.standStill(MINUTE_MS);
+  expect(app.getSpokenTexts()).toEqual([expect.stringContaining('That was the last stop.')]);
+});
+
 describe('leaving the line', () => {
   const detour = [
     getPoint(300),

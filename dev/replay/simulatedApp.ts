@@ -1,8 +1,8 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
+import KDBush from 'kdbush';
 import { createAppServices, type AppServices } from '@/createAppServices';
 import type { BoundingBox } from '@/platform';
 import type { Place } from '@/shared/api';
-import { isWithinBounds } from '@/shared/geo';
 import { createStandInAdapters, type StandInAdapters } from '../standIns/createStandInAdapters';
 import { createSimulatedClock } from '../standIns/simulatedClock';
 
@@ -49,16 +49,18 @@ export function createNarratedPlace(
 
 /** Answers `GET /places` and `GET /media/:path` in process. Any other request is unreachable. */
 export function createCatalogAdapter(places: readonly Place[]): AxiosAdapter {
+  const tree = new KDBush(places.length);
+  for (const { lon, lat } of places) tree.add(lon, lat);
+  tree.finish();
+
   return async (config) => {
     const response = { status: 200, statusText: 'OK', headers: {}, config };
     if (config.url?.includes('/media/')) return { ...response, data: new ArrayBuffer(1) };
     if (config.url !== '/places')
       throw new AxiosError(`No route to url=${config.url}`, AxiosError.ERR_NETWORK, config);
     const bounds = (config.params as { bbox: string }).bbox.split(',').map(Number) as BoundingBox;
-    return {
-      ...response,
-      data: { items: places.filter((place) => isWithinBounds(place, bounds)), nextCursor: null },
-    };
+    const items = tree.range(...bounds).map((index) => places[index]);
+    return { ...response, data: { items, nextCursor: null } };
   };
 }
 

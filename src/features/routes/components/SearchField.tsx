@@ -65,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 }));

@@ -14,7 +14,7 @@ import { MapModal } from '../MapModal';
 import { createFramingCamera } from '../routeCamera';
 
 const CARD_OVERLAP = spacing.xxl;
-const WINDOW_HEIGHT_FRACTION = 0.34;
+const WINDOW_HEIGHT_FRACTION = 0.38;
 const CONTROL_CLEARANCE = heights.target + spacing.lg + spacing.xl;
 
 /** The map at the top of a route's detail. The card that follows it overlaps its lower edge. */

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import type { Route } from '@/shared/api';
 import {
@@ -11,8 +11,7 @@ import {
   StickyBar,
   UnsavedChangesGuard,
 } from '@/shared/components';
-import { radii, spacing } from '@/shared/design/tokens';
-import { AppMap } from '@/shared/map';
+import { spacing } from '@/shared/design/tokens';
 import { usePositionAtFocus } from '../../hooks/usePositionAtFocus';
 import { useRouteEditor } from '../../hooks/useRouteEditor';
 import { useRouteOverlays } from '../../hooks/useRouteOverlays';
@@ -22,6 +21,7 @@ import { hasEnoughStops, MAX_STOP_COUNT, MIN_STOP_COUNT } from '../../services/r
 import { NameAndModeFields } from '../NameAndModeFields';
 import { createFramingCamera } from '../routeCamera';
 import { SaveErrorBanner } from '../SaveErrorBanner';
+import { EditorMap } from './EditorMap';
 import { EditorStopList } from './EditorStopList';
 import { StopListHeader } from './StopListHeader';
 import { StopPicker } from './StopPicker';
@@ -76,15 +76,12 @@ export function RouteEditorForm({ baseRoute, isNew }: RouteEditorFormProps): Rea
           mode={editor.mode}
           onModeChange={editor.setMode}
         />
-        <AppMap overlays={overlays} camera={camera} isInteractive={false} style={styles.map}>
-          <Pressable
-            aria-hidden
-            focusable={false}
-            disabled={isFull}
-            onPress={() => setIsPickerOpen(true)}
-            style={styles.mapButton}
-          />
-        </AppMap>
+        <EditorMap
+          stops={stops}
+          routeOverlays={overlays}
+          camera={camera}
+          onPress={() => setIsPickerOpen(true)}
+        />
         <StopListHeader
           stopCount={stops.length}
           onReverse={() => editor.setStops([...editor.stops].reverse())}
@@ -141,7 +138,4 @@ export function RouteEditorForm({ baseRoute, isNew }: RouteEditorFormProps): Rea
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-  map: { height: 192, borderRadius: radii.card },
-  // Leaves the attribution at the bottom pressable.
-  mapButton: { position: 'absolute', top: 0, left: 0, right: 0, bottom: spacing.xxxl },
 });

@@ -10,6 +10,9 @@ import { useLanguage } from '@/shared/i18n/useLanguage';
 import type { PlaceAlongLine } from '../../services/placesAlongLine';
 import { StopNumber } from '../StopNumber';
 
+// A shorter distance would be shown as 0.0 km.
+const START_ZONE_M = 50;
+
 interface ImportPlaceRowProps {
   placeAlongLine: PlaceAlongLine;
   /** Null while the place is not selected. */
@@ -27,6 +30,10 @@ export function ImportPlaceRow({
   const { t } = useTranslation('routes');
   const language = useLanguage();
   const isSelected = stopIndex !== null;
+  const positionText =
+    pass.distanceAlongM < START_ZONE_M
+      ? t('stop.start')
+      : t('import.distanceAlong', { distance: formatKilometres(pass.distanceAlongM, language) });
   return (
     <Touchable
       role="checkbox"
@@ -41,7 +48,7 @@ export function ImportPlaceRow({
           {getLocalizedName(place, language)}
         </AppText>
         <AppText variant="metadata" color="textSecondary">
-          {`${t('import.distanceAlong', { distance: formatKilometres(pass.distanceAlongM, language) })} · `}
+          {`${positionText} · `}
           <AppText variant="metadata" color={isWithinTriggerRadius ? 'textSecondary' : 'warning'}>
             {isWithinTriggerRadius
               ? t('import.onLine')

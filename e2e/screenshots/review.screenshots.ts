@@ -74,6 +74,10 @@ test('review-queue: list states', async ({ page, phone, api, curator, captureScr
   await captureScreen('review-queue', 'reject');
   await curator.pressButton('actions.close');
 
+  await curator.pressButton('review:publish.approve');
+  await curator.waitForText('review:queue.changeDecision');
+  await captureScreen('review-queue', 'approved');
+
   await phone.updateSettings({ isAirplaneMode: true });
   await page.getByRole('alert').first().scrollIntoViewIfNeeded();
   await captureScreen('review-queue', 'offline');

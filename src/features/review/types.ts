@@ -33,12 +33,13 @@ export interface PlaceFormValues extends PlaceFields {
   newPhoto: LocalFile | null;
 }
 
-/** Held in memory only, and cleared when the account changes. */
+/** Held in memory only, and cleared when the account or its role changes. */
 export interface ReviewState {
   /** The newest known version of each pending, reviewed or opened place. */
   placeById: Record<string, Place>;
   /** Oldest first. Null until the queue is loaded. */
   pendingPlaces: Place[] | null;
+  lastReviewedPlaceId: string | null;
   audioDraftByPlaceId: Record<string, AudioDraft | undefined>;
   /** Newest first. Null until the inbox is loaded. */
   feedbackItems: Feedback[] | null;

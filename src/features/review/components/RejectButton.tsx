@@ -2,15 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import type { Place } from '@/shared/api';
-import {
-  AppButton,
-  Banner,
-  FormTextField,
-  ModalSheet,
-  StickyBar,
-  useToast,
-} from '@/shared/components';
+import { AppButton, Banner, FormTextField, ModalSheet, StickyBar } from '@/shared/components';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { describeError } from '@/shared/i18n/describeError';
 import { useReviewService } from '../hooks/useReviewService';
@@ -20,7 +14,6 @@ import { ReasonChips } from './ReasonChips';
 /** Rejects a pending place or unpublishes a published one. Closing the sheet keeps the reason. */
 export function RejectButton({ place }: { place: Place }): ReactElement {
   const { t, i18n } = useTranslation('review');
-  const showToast = useToast();
   const { rejectPlace } = useReviewService();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [error, setError] = useState<unknown>();
@@ -33,10 +26,16 @@ export function RejectButton({ place }: { place: Place }): ReactElement {
   async function sendRejection({ reason }: { reason: string }): Promise<void> {
     setError(undefined);
     await rejectPlace(place.id, reason);
-    showToast(t(`${decision}.done`, { name: place.name }));
+    AccessibilityInfo.announceForAccessibility(t(`${decision}.done`, { name: place.name }));
   }
 
-  const { runAction, isPending } = useAsyncAction(handleSubmit(sendRejection), setError);
+  /** Reopens the sheet if it was closed while the request was pending. */
+  function showError(requestError: unknown): void {
+    setError(requestError);
+    setIsSheetOpen(true);
+  }
+
+  const { runAction, isPending } = useAsyncAction(handleSubmit(sendRejection), showError);
   const confirmAction = {
     label: t(`${decision}.confirm`),
     tone: 'error',
@@ -74,7 +73,7 @@ export function RejectButton({ place }: { place: Place }): ReactElement {
           <FormTextField
             control={control}
             name="reason"
-            label={t('reason.label')}
+            label={t(`reason.label.${place.language}`)}
             minLineCount={3}
             characterLimit={MAX_REASON_LENGTH}
           />

@@ -61,6 +61,15 @@ test('saving a translation updates the cached place and closes the editor', asyn
   expect(navigation.getCurrentRoute().name).toBe('Trips');
 });
 
+test('the language of the original text can be corrected', async () => {
+  const { getServerPlace } = await renderEditor();
+
+  await pressButton('Mark as Polish');
+  await saveChanges();
+
+  expect(getServerPlace(place.id)).toMatchObject({ language: 'pl', name: place.name });
+});
+
 test('a press on the map moves the place', async () => {
   const { adapters, getServerPlace } = await renderEditor();
   const point = { lat: 50.062, lon: 19.938 };
@@ -144,7 +153,7 @@ test('unpublishing sends the reason and keeps unsaved text', async () => {
   const { getServerPlace } = await renderEditor();
   await fillField('Name', 'Former Cloth Hall');
   await pressButton('Unpublish…');
-  await fillField('Reason for the contributor', 'Closed.');
+  await fillField('Reason to send, in English', 'Closed.');
 
   await pressButton('Unpublish place');
 

@@ -107,6 +107,15 @@ test('approving the last place shows the empty state', async () => {
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
+test('the last decision can be changed in the editor', async () => {
+  await renderQueue();
+  await pressButton('Approve');
+
+  await pressButton(/Published “Wayside Chapel”/);
+
+  expect(await screen.findByRole('button', { name: 'Unpublish…' })).toBeOnTheScreen();
+});
+
 test('a failed approval keeps the card and names the cause', async () => {
   await renderQueue({ replies: { 'PATCH /places/:id/review': UNAVAILABLE_REPLY } });
 
@@ -142,7 +151,7 @@ test("a common reason is sent in the contributor's language", async () => {
 test('a failed rejection keeps the typed reason', async () => {
   await renderQueue({ replies: { 'PATCH /places/:id/review': UNAVAILABLE_REPLY } });
   await pressButton('Reject…');
-  await fireEvent.changeText(screen.getByLabelText('Reason for the contributor'), 'Demolished.');
+  await fireEvent.changeText(screen.getByLabelText('Reason to send, in English'), 'Demolished.');
 
   await pressButton('Reject place');
 

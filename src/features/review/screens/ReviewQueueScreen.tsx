@@ -8,6 +8,7 @@ import { spacing } from '@/shared/design/tokens';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { CuratorGate } from '../components/CuratorGate';
 import { PendingBadge } from '../components/PendingBadge';
+import { LastDecisionBar } from '../components/queue/LastDecisionBar';
 import { QueueList } from '../components/queue/QueueList';
 import { LoadPlaceholder } from '../components/refreshStates';
 import { QueueSkeleton } from '../components/skeletons';
@@ -56,6 +57,7 @@ export function ReviewQueueScreen(): ReactElement {
           </View>
         }
       />
+      <LastDecisionBar />
       <CuratorGate>
         <QueueContent />
       </CuratorGate>

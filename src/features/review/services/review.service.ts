@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 import type { PlaceService } from '@/features/places';
 import {
-  selectAccountId,
   zFeedback,
   zFeedbackList,
   zPlace,
@@ -25,8 +24,8 @@ export function createReviewService(dependencies: ReviewDependencies): ReviewSer
   const store = createReviewStore();
   const runSerially = pLimit(1);
 
-  sessionStore.subscribe((session, previousSession) => {
-    if (selectAccountId(session) !== selectAccountId(previousSession)) {
+  sessionStore.subscribe(({ profile }, { profile: previousProfile }) => {
+    if (profile?.id !== previousProfile?.id || profile?.role !== previousProfile?.role) {
       store.setState(store.getInitialState());
     }
   });
@@ -43,6 +42,7 @@ export function createReviewService(dependencies: ReviewDependencies): ReviewSer
   async function sendDecision(placeId: string, body: ReviewPlaceRequest): Promise<void> {
     const path = `/places/${placeId}/review`;
     await storePlace(await apiClient.fetchJson({ method: 'PATCH', path, body }, zPlace));
+    store.setState({ lastReviewedPlaceId: placeId });
   }
 
   /** A request replaces a translation's text and audio together, so it starts from a fresh copy. */

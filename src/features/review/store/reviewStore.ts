@@ -8,6 +8,7 @@ export function createReviewStore(): StoreApi<ReviewState> {
   return createStore<ReviewState>(() => ({
     placeById: {},
     pendingPlaces: null,
+    lastReviewedPlaceId: null,
     audioDraftByPlaceId: {},
     feedbackItems: null,
   }));

@@ -3,11 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_DESCRIPTION_LENGTH } from '@/features/places';
-import { AppText, FormTextField } from '@/shared/components';
+import { AppButton, AppText, FormTextField } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import type { PlaceForm } from '../../hooks/usePlaceEditor';
 import { getOtherLanguage } from '../../services/placeContent';
-import { LanguageControl } from '../LanguageControl';
 import { SectionHeader } from '../SectionHeader';
 
 /** The original text above its translation, so that both are in view while translating. */
@@ -18,11 +17,13 @@ export function TextFields({ form: { control } }: { form: PlaceForm }): ReactEle
   const descriptionProps = { control, minLineCount: 4, characterLimit: MAX_DESCRIPTION_LENGTH };
   return (
     <View style={styles.fields}>
-      <SectionHeader title={t('editor.original')}>
-        <LanguageControl
-          label={t('editor.originalLanguage')}
-          value={language}
-          onChange={onChange}
+      <SectionHeader title={t(`editor.original.${language}`)}>
+        <AppButton
+          label={t(`editor.changeLanguage.${otherLanguage}`)}
+          tone="link"
+          size="small"
+          onPress={() => onChange(otherLanguage)}
+          style={styles.languageButton}
         />
       </SectionHeader>
       <FormTextField control={control} name="name" label={t('places:form.name')} />
@@ -51,4 +52,7 @@ export function TextFields({ form: { control } }: { form: PlaceForm }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  languageButton: { paddingHorizontal: 0 },
+});

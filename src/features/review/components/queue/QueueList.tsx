@@ -29,7 +29,7 @@ export function QueueList({
     scrolledPlaceIdRef.current = item.id;
     // The list receives the card's new offset in the same batch of layout events.
     requestAnimationFrame(() =>
-      listRef.current?.scrollToItem({ item, animated, viewOffset: spacing.lg }),
+      listRef.current?.scrollToItem({ item, animated, viewOffset: spacing.sm }),
     );
   }
 

@@ -1,15 +1,15 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { createSelectedPinOverlay, PlaceImage, usePlaceOverlays } from '@/features/places/ui';
 import type { MapViewport } from '@/platform';
 import type { Place } from '@/shared/api';
 import { Touchable } from '@/shared/components';
+import { createThemedStyles } from '@/shared/design/theme';
 import { radii, spacing } from '@/shared/design/tokens';
 import { AppMap } from '@/shared/map';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 
-const MAP_ZOOM = 16;
+const MAP_ZOOM = 15;
 /** Leaves room above the point for the pin. */
 const MAP_PADDING = { top: spacing.xxxl, right: 0, bottom: 0, left: 0 };
 
@@ -20,6 +20,7 @@ export const SubmissionMedia = memo(function SubmissionMedia({
   place: Place;
 }): ReactElement {
   const { t } = useTranslation('review');
+  const styles = useStyles();
   const navigation = useRootNavigation();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { overlays } = usePlaceOverlays({ viewport });
@@ -33,7 +34,6 @@ export const SubmissionMedia = memo(function SubmissionMedia({
     <Touchable
       aria-label={t('queue.openPreview')}
       onPress={() => navigation.push('PlaceDetail', { placeId: place.id })}
-      style={styles.row}
     >
       <AppMap
         camera={camera}
@@ -47,8 +47,16 @@ export const SubmissionMedia = memo(function SubmissionMedia({
   );
 });
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, height: 128 },
-  map: { flex: 2, borderRadius: radii.field, pointerEvents: 'none' },
-  photo: { flex: 1, borderRadius: radii.field },
-});
+const useStyles = createThemedStyles((colors) => ({
+  map: { height: 128, borderRadius: radii.field, pointerEvents: 'none' },
+  photo: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: '35%',
+    height: 90,
+    borderColor: colors.surface,
+    borderRadius: radii.field,
+    borderWidth: 2,
+  },
+}));

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '../design/icons';
 import { useThemeColors } from '../design/theme';
 import { heights, radii, spacing, tones } from '../design/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { ButtonAction } from './AppButton';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,11 +35,12 @@ export function Banner({
 }: BannerProps): ReactElement {
   const colors = useThemeColors();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'error' || tone === 'warning' ? (message ?? title) : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} size={22} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite" style={styles.text}>
+        <View accessible role="alert" style={styles.text}>
           {title !== undefined && (
             <AppText variant="label" color={foreground}>
               {title}

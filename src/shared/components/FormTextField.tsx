@@ -3,6 +3,7 @@ import { useController, type Control, type FieldValues, type Path } from 'react-
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { spacing } from '../design/tokens';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { formatNumber } from '../i18n/format';
 import { useLanguage } from '../i18n/useLanguage';
 import { AppText } from './AppText';
@@ -33,6 +34,7 @@ export function FormTextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  useAnnouncement(error?.message);
   const text: string = value;
   const isMultiline = minLineCount !== undefined;
   return (
@@ -48,6 +50,8 @@ export function FormTextField<Values extends FieldValues>({
         onBlur={onBlur}
         error={error !== undefined}
         multiline={isMultiline}
+        // iOS moves a multiline field above the keyboard only if the field does not scroll.
+        scrollEnabled={!isMultiline}
         contentStyle={
           isMultiline && [styles.multilineContent, { minHeight: minLineCount * 24 + 32 }]
         }
@@ -57,7 +61,7 @@ export function FormTextField<Values extends FieldValues>({
           {error && (
             <AppText
               role="alert"
-              aria-live="polite"
+
               variant="metadata"
               color="error"
               style={styles.error}

@@ -10,6 +10,7 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  isFullWidth?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -17,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isFullWidth = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -30,7 +32,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isFullWidth && styles.growingSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant="metadataStrong"
@@ -55,7 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xs,
   },
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 40,
@@ -65,5 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 2,
     paddingHorizontal: spacing.sm,
   },
+  growingSegment: { flexGrow: 1 },
   selectedSegment: { backgroundColor: colors.surface, borderColor: colors.primary },
 }));

@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { spacing } from '../design/tokens';
 import { createServiceContext } from '../services/createServiceContext';
@@ -13,6 +13,8 @@ export { useToast };
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState({ message: '', isVisible: false });
   const showToast = useCallback((message: string) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     setToast({ message, isVisible: true });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);

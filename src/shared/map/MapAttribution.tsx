@@ -12,7 +12,7 @@ interface MapAttributionProps {
 }
 
 /** The credits of the style's sources as plain text. */
-export function getAttributionText(mapStyle: MapStyle): string {
+function getAttributionText(mapStyle: MapStyle): string {
   return Object.values(mapStyle.sources)
     .flatMap((source) =>
       'attribution' in source && source.attribution ? [source.attribution] : [],

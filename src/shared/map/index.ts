@@ -1,8 +1,6 @@
 export { AppMap } from './AppMap';
 export { createFeatureCollection, createPointFeature } from './geoJson';
 export { createLineOverlay } from './lineOverlay';
-export { getAttributionText } from './MapAttribution';
-export { MAP_IMAGE_SCALE, MAP_LABEL_FONT, mapImages } from './mapImages';
+export { MAP_IMAGE_SCALE, MAP_LABEL_FONT } from './mapImages';
 export { createPositionOverlay } from './positionOverlay';
 export { createStopOverlays, type StopMarker } from './stopOverlays';
-export { useMapStyle } from './useMapStyle';

@@ -33,7 +33,6 @@ const MARKER_LAYERS: MapLayer[] = [
       'symbol-sort-key': ['get', 'sortKey'],
       'icon-image': ['get', 'imageName'],
       'icon-size': MAP_IMAGE_SCALE,
-      'icon-padding': 0,
       'text-field': ['get', 'label'],
       'text-font': MAP_LABEL_FONT,
       'text-size': ['get', 'textSize'],

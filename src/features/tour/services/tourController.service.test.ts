@@ -107,13 +107,21 @@ describe('accounts', () => {
     return app;
   }
 
-  test('the trip belongs to the account that started the tour', async () => {
+  test('signing out ends the tour and saves it for the account that started it', async () => {
     const app = await startSignedIn();
-    app.sessionStore.setState({ profile: createProfile() });
-    await app.endTour();
+    app.sessionStore.setState({ profile: null, sessionToken: null });
+    await app.clock.advanceTime(0);
+    expect(app.getTour()).toBeNull();
     expect(app.listTrips()).toEqual([]);
     app.sessionStore.setState({ profile });
     expect(app.listTrips()).toMatchObject([{ ownerId: profile.id }]);
+  });
+
+  test("signing in leaves a guest's tour running", async () => {
+    const app = await startTour();
+    app.sessionStore.setState({ profile, sessionToken: 'token' });
+    await app.travelTo(50);
+    expect(app.getTour().session).toMatchObject({ status: 'running', ownerId: null });
   });
 
   test.each([

@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import type { CancelTimer, LocationFix } from '@/platform';
+import { selectAccountId } from '@/shared/api';
 import { isLocationAvailable } from '@/shared/location/location.service';
 import { logError, logRejection } from '@/shared/utils/errors';
 import { createTourStore, publishTour } from '../store/tourStore';
-import type { TourController, TourOptions, TourStartResult } from '../types';
+import type { TourController, TourOptions, TourSession, TourStartResult } from '../types';
 import { createLocationTracking } from './locationTracking';
 import { createTourRepository } from './storage/tour.repository';
 import { discardRun, recoverRun, saveRun, startRun } from './tourLifecycle';
@@ -15,7 +16,7 @@ import { getElapsedS, isSessionOver, isShortTrip } from './tourSession';
 const TICK_INTERVAL_MS = 5000;
 
 export function createTourController(services: TourServices): TourController {
-  const { locationService } = services;
+  const { locationService, sessionStore } = services;
   const { appStateMonitor, clock, locationProvider } = services.adapters;
   const store = createTourStore();
   const context = { services, repository: createTourRepository(services), publishState };
@@ -59,9 +60,17 @@ export function createTourController(services: TourServices): TourController {
     return savedTripId;
   }
 
+  /** An account's tour ends with its sign-out, so that the next user neither sees nor extends it. */
+  function shouldEndTour(session: TourSession): boolean {
+    const { ownerId } = session;
+    const hasOwnerSignedOut =
+      ownerId !== null && ownerId !== selectAccountId(sessionStore.getState());
+    return hasOwnerSignedOut || isSessionOver(session, clock.getTimeMs());
+  }
+
   async function checkTimeouts(): Promise<void> {
     run?.checkTimeouts();
-    if (run && isSessionOver(run.getSession(), clock.getTimeMs())) await closeRun('save');
+    if (run && shouldEndTour(run.getSession())) await closeRun('save');
   }
 
   async function handleFixes(batch: LocationFix[]): Promise<void> {
@@ -70,7 +79,7 @@ export function createTourController(services: TourServices): TourController {
     await checkTimeouts();
   }
 
-  /** Follows a change of permissions or of the app's visibility. */
+  /** Follows a change of permissions, of the account or of the app's visibility. */
   async function applyDeviceState(): Promise<void> {
     await checkTimeouts();
     if (!run) return;
@@ -118,6 +127,7 @@ export function createTourController(services: TourServices): TourController {
   }
 
   appStateMonitor.addListener(handleDeviceChange);
+  sessionStore.subscribe(handleDeviceChange);
   locationService.store.subscribe(({ access }, previousState) => {
     if (access !== previousState.access) handleDeviceChange();
   });

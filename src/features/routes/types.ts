@@ -12,7 +12,7 @@ export interface RouteState {
 
 export type RouteTexts = Pick<Route, 'name' | 'description' | 'language' | 'translations'>;
 
-export interface RouteSaveResult {
+interface RouteSaveResult {
   /** Differs from the saved route's id when a conflict turned the save into a copy. */
   routeId: string;
   attempt: SyncAttemptResult;

@@ -10,7 +10,7 @@ import type { RouteGeometry } from '../services/routeLine';
 import { toRouteStop } from '../services/routeRules';
 import { useNameForm } from './useNameForm';
 
-export interface RouteEditor {
+interface RouteEditor {
   control: Control<{ name: string }>;
   mode: TravelMode;
   stops: DraftStop[];

@@ -7,7 +7,7 @@ import { describeError } from '@/shared/i18n/describeError';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useRouteService } from './useRouteService';
 
-export interface RouteSave {
+interface RouteSave {
   saveRoute: (route: Route) => void;
   isSaving: boolean;
   isSaved: boolean;

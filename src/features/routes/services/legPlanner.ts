@@ -12,7 +12,7 @@ export interface DraftStop {
 }
 
 /** Derives an edited route's line from the route being edited, without the server. */
-export interface LegPlanner {
+interface LegPlanner {
   planLegs(stops: DraftStop[]): RouteGeometry;
   insertStop(stops: DraftStop[], stop: RouteStop): DraftStop[];
 }

@@ -5,7 +5,7 @@ import { createLeg, mapConsecutivePairs, type RouteGeometry } from './routeLine'
 
 export type LinePosition = Omit<LinePass, 'distanceToLineM'>;
 
-export interface LocatedStop {
+interface LocatedStop {
   stop: LatLon;
   /** Undefined for a stop that is not along the line. */
   position: LinePosition | undefined;

@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { usePlaceOverlays } from '@/features/places/ui';
 import type { MapCamera, MapOverlay, MapViewport } from '@/platform';
 import type { RouteStop } from '@/shared/api';
 import { radii, spacing } from '@/shared/design/tokens';
 import { AppMap } from '@/shared/map';
 import { hasEnoughStops, MAX_STOP_COUNT } from '../../services/routeRules';
+
+const WINDOW_HEIGHT_FRACTION = 0.23;
 
 interface EditorMapProps {
   stops: RouteStop[];
@@ -20,13 +22,16 @@ export function EditorMap({ stops, routeOverlays, camera, onPress }: EditorMapPr
   const hiddenPlaceIds = useMemo(() => stops.map(({ id }) => id), [stops]);
   const hasPins = !hasEnoughStops(stops);
   const pins = usePlaceOverlays({ viewport: hasPins ? viewport : null, hiddenPlaceIds });
+  // A cluster's count would be mistaken for a stop's number.
+  const pinOverlays = pins.overlays.map((overlay) => ({ ...overlay, clustering: undefined }));
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
     <AppMap
-      overlays={hasPins ? [...routeOverlays, ...pins.overlays] : routeOverlays}
+      overlays={hasPins ? [...pinOverlays, ...routeOverlays] : routeOverlays}
       camera={camera}
       isInteractive={false}
       onViewportChange={setViewport}
-      style={styles.map}
+      style={[styles.map, { height }]}
     >
       <Pressable
         aria-hidden
@@ -40,7 +45,7 @@ export function EditorMap({ stops, routeOverlays, camera, onPress }: EditorMapPr
 }
 
 const styles = StyleSheet.create({
-  map: { height: 192, borderRadius: radii.card },
+  map: { borderRadius: radii.card },
   // Leaves the attribution at the bottom pressable.
   pressableArea: { position: 'absolute', top: 0, left: 0, right: 0, bottom: spacing.xxxl },
 });

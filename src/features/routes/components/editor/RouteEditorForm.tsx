@@ -114,7 +114,7 @@ export function RouteEditorForm({ baseRoute, isNew }: RouteEditorFormProps): Rea
       </Animated.ScrollView>
       <SaveErrorBanner message={errorMessage} />
       <StickyBar
-        note={t('editor.distanceNote')}
+        note={t(canSave ? 'editor.distanceNote' : 'editor.tooFew.note')}
         action={{
           label: t('form.save'),
           isDisabled: !canSave,

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { MapOverlay } from '@/platform';
 import { useThemeColors } from '@/shared/design/theme';
 import { radii, type ThemeColors } from '@/shared/design/tokens';
@@ -15,6 +15,8 @@ import type { PlaceAlongLine } from '../../services/placesAlongLine';
 import type { ImportedLine } from '../../services/routeImport';
 import { createFramingCamera } from '../routeCamera';
 
+const WINDOW_HEIGHT_FRACTION = 0.26;
+
 interface ImportMapProps {
   line: ImportedLine;
   places: PlaceAlongLine[];
@@ -23,6 +25,7 @@ interface ImportMapProps {
 
 export function ImportMap({ line, places, selectedPlaces }: ImportMapProps): ReactElement {
   const colors = useThemeColors();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const camera = useMemo(() => createFramingCamera(line.points), [line]);
   const lineOverlay = useMemo(
     () =>
@@ -45,7 +48,7 @@ export function ImportMap({ line, places, selectedPlaces }: ImportMapProps): Rea
       overlays={[lineOverlay, ...placeOverlays]}
       camera={camera}
       isInteractive={false}
-      style={styles.map}
+      style={[styles.map, { height }]}
     />
   );
 }
@@ -71,4 +74,4 @@ function createDotOverlay(places: PlaceAlongLine[], colors: ThemeColors): MapOve
   };
 }
 
-const styles = StyleSheet.create({ map: { height: 220, borderRadius: radii.card } });
+const styles = StyleSheet.create({ map: { borderRadius: radii.card } });

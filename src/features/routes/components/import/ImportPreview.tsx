@@ -102,6 +102,7 @@ export function ImportPreview({
           { label: t('import.nearbyCount'), value: String(places.length - selectedPlaces.length) },
         ]}
       />
+      <ImportNotices selection={selection} isGuest={isGuest} />
       {onChangeTrack && (
         <AppButton
           label={t('import.tracks.change')}
@@ -111,7 +112,6 @@ export function ImportPreview({
           onPress={onChangeTrack}
         />
       )}
-      <ImportNotices selection={selection} isGuest={isGuest} />
       {places.length > 0 && (
         <View>
           <AppText role="heading" variant="section">
@@ -138,7 +138,12 @@ export function ImportPreview({
       <SaveErrorBanner message={errorMessage} />
       <StickyBar action={canSave || selection.isLoading ? saveAction : freeRideAction}>
         {canSave && isGuest && (
-          <AppButton {...freeRideAction} tone="primary" style={styles.freeRideButton} />
+          <AppButton
+            {...freeRideAction}
+            icon={undefined}
+            tone="primary"
+            style={styles.freeRideButton}
+          />
         )}
       </StickyBar>
       {/* Starting the Free Ride removes this screen while another one is focused. */}

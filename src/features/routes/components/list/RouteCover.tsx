@@ -23,24 +23,13 @@ interface RouteCoverProps {
 /** The top of a route card: its picture or, without one, its line on green. */
 export function RouteCover({ route, badges }: RouteCoverProps): ReactElement {
   const styles = useStyles();
-  const { photoShade, white } = useThemeColors();
+  const { photoShade } = useThemeColors();
   const segments = useMemo(() => [decodeRouteLine(route)], [route]);
 
   if (route.coverPath === null) {
     return (
       <View style={styles.lineCover}>
-        <Svg
-          aria-hidden
-          width="100%"
-          height="100%"
-          viewBox="0 0 360 120"
-          preserveAspectRatio="none"
-          style={StyleSheet.absoluteFill}
-        >
-          {HILL_PATHS.map((path) => (
-            <Path key={path} d={path} fill={white} opacity={0.06} />
-          ))}
-        </Svg>
+        <Hills />
         <View style={styles.lineCoverText}>
           <View style={styles.badges}>{badges}</View>
           <CoverTitle route={route} />
@@ -53,6 +42,7 @@ export function RouteCover({ route, badges }: RouteCoverProps): ReactElement {
   }
   return (
     <View style={styles.photoCover}>
+      <Hills />
       <MediaImage path={route.coverPath} style={StyleSheet.absoluteFill} />
       <View style={styles.photoHeader}>
         <View style={styles.badges}>{badges}</View>
@@ -68,6 +58,25 @@ export function RouteCover({ route, badges }: RouteCoverProps): ReactElement {
         <CoverTitle route={route} />
       </LinearGradient>
     </View>
+  );
+}
+
+/** Also shows behind a picture that is loading or is not cached. */
+function Hills(): ReactElement {
+  const { white } = useThemeColors();
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox="0 0 360 120"
+      preserveAspectRatio="none"
+      style={StyleSheet.absoluteFill}
+    >
+      {HILL_PATHS.map((path) => (
+        <Path key={path} d={path} fill={white} opacity={0.06} />
+      ))}
+    </Svg>
   );
 }
 

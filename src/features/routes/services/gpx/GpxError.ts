@@ -1,4 +1,4 @@
-export type GpxErrorCode =
+type GpxErrorCode =
   | 'fileTooLarge'
   | 'unsupportedEncoding'
   | 'notGpx'

@@ -16,7 +16,7 @@ export interface GpxPoint extends LatLon {
   timeMs: number | null;
 }
 
-export interface GpxTrack {
+interface GpxTrack {
   /** The track's name, else the document's. */
   name: string | null;
   /** At least one segment, each with at least one point. */

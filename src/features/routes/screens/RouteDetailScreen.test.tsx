@@ -105,6 +105,16 @@ describe('route detail', () => {
     });
   });
 
+  test('closing the publish form asks first and keeps the typed text', async () => {
+    await renderRouteScreen('RouteDetail', ownRoute, { profile: { ...profile, role: 'curator' } });
+    await pressButton(/Publish as curated/);
+    await fireEvent.changeText(screen.getByLabelText('Polish name'), 'Droga Królewska');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Droga Królewska')).toBeOnTheScreen();
+  });
+
   test('a missing route offers the others', async () => {
     const { navigation } = await renderApp('RouteDetail', { params: { routeId: 'missing' } });
     await pressButton('Browse routes');

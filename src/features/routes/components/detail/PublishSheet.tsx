@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Language, Route, RouteTranslation } from '@/shared/api';
 import {
+  AppButton,
   AppText,
   Banner,
-  ConfirmSheet,
   FormTextField,
   ModalSheet,
   StickyBar,
@@ -55,6 +55,25 @@ export function PublishSheet({ route, onClose }: PublishSheetProps): ReactElemen
     setError,
   );
 
+  // Not a nested sheet: on iOS, closing two modals at once leaves the outer one blocking all touches.
+  if (isConfirmingDiscard) {
+    const keepEditing = (): void => setIsConfirmingDiscard(false);
+    return (
+      <ModalSheet
+        title={t('common:unsavedChanges.title')}
+        hasCloseButton={false}
+        onClose={keepEditing}
+      >
+        <AppButton label={t('common:unsavedChanges.discard')} tone="error" onPress={onClose} />
+        <AppButton
+          label={t('common:unsavedChanges.keepEditing')}
+          tone="neutral"
+          onPress={keepEditing}
+        />
+      </ModalSheet>
+    );
+  }
+
   return (
     <ModalSheet
       title={t('publish.title')}
@@ -87,18 +106,6 @@ export function PublishSheet({ route, onClose }: PublishSheetProps): ReactElemen
         </Fragment>
       ))}
       {error !== undefined && <Banner tone="error" message={describeError(error, i18n)} />}
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('common:unsavedChanges.title')}
-          message={t('common:unsavedChanges.message')}
-          confirmAction={{
-            label: t('common:unsavedChanges.discard'),
-            tone: 'error',
-            onPress: onClose,
-          }}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </ModalSheet>
   );
 }

@@ -88,6 +88,8 @@ export function RouteDetailLayout({
             distanceAlongM={stopDistancesM[index] ?? 0}
           />
         )}
+        // The sheets with text fields are children of this list.
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListFooterComponent={
           <View style={styles.footer}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../design/theme';
 import { spacing } from '../design/tokens';
 import { AppText } from './AppText';
@@ -10,8 +10,12 @@ interface StatisticsRowProps {
   isOnBand?: boolean;
 }
 
+const MIN_LARGE_VALUE_WIDTH = 375;
+
 export function StatisticsRow({ statistics, isOnBand = false }: StatisticsRowProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isLarge = isOnBand && width / fontScale >= MIN_LARGE_VALUE_WIDTH;
   const valueColor = isOnBand ? 'white' : 'text';
   return (
     <View style={styles.row}>
@@ -21,7 +25,7 @@ export function StatisticsRow({ statistics, isOnBand = false }: StatisticsRowPro
           accessible
           style={[styles.cell, index > 0 && styles.dividedCell, isOnBand && styles.bandCell]}
         >
-          <AppText variant={isOnBand ? 'headline' : 'title'} color={valueColor}>
+          <AppText variant={isLarge ? 'headline' : 'title'} color={valueColor}>
             {value}
             {unit !== undefined && (
               <AppText variant="metadataStrong" color={valueColor}>
@@ -40,7 +44,7 @@ export function StatisticsRow({ statistics, isOnBand = false }: StatisticsRowPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexShrink: 1, borderColor: colors.divider },
   dividedCell: { borderLeftWidth: 1, paddingLeft: spacing.md },
   bandCell: { borderColor: `${colors.white}59` },

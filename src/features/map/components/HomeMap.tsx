@@ -58,6 +58,7 @@ export function HomeMap({ focusPoint }: { focusPoint?: LatLon }): ReactElement {
   }
 
   function openSearchResult(place: Place): void {
+    setIsSheetExpanded(false);
     showPoint(place);
     openPlace(place);
   }
@@ -100,6 +101,7 @@ export function HomeMap({ focusPoint }: { focusPoint?: LatLon }): ReactElement {
             onLocatePress={hasLocation ? startFollowing : undefined}
           />
           <View
+            aria-hidden={isMapCovered}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[styles.footer, hasLocation && { paddingBottom: layout.collapsedSheetHeight }]}
           >

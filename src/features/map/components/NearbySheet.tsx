@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFlatList,
+  type BottomSheetFlatListMethods,
+} from '@gorhom/bottom-sheet';
 import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ListRenderItemInfo } from 'react-native';
@@ -36,12 +39,19 @@ export const NearbySheet = memo(function NearbySheet({
   const { t } = useTranslation('map');
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const nearby = useNearbyPlaces(categories);
   const { origin, places } = nearby;
   const expandSheet = (): void => sheetRef.current?.snapToIndex(EXPANDED_INDEX);
   const collapseSheet = (): void => sheetRef.current?.snapToIndex(0);
   useAndroidBack(isExpanded, collapseSheet);
+
+  function handleIndexChange(index: number): void {
+    onExpandedChange(index === EXPANDED_INDEX);
+    // The collapsed sheet shows one row, which must be the nearest place.
+    if (index !== EXPANDED_INDEX) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function getSummary(): string {
     if (!origin) return t('nearby.locating');
@@ -70,7 +80,7 @@ export const NearbySheet = memo(function NearbySheet({
         accessible={false}
         handleComponent={null}
         backgroundStyle={styles.background}
-        onChange={(index) => onExpandedChange(index === EXPANDED_INDEX)}
+        onChange={handleIndexChange}
       >
         <NearbyHeader
           summary={getSummary()}
@@ -78,6 +88,7 @@ export const NearbySheet = memo(function NearbySheet({
           onPress={isExpanded ? collapseSheet : expandSheet}
         />
         <BottomSheetFlatList
+          ref={listRef}
           data={places}
           keyExtractor={({ place }: NearbyPlace) => place.id}
           renderItem={({ item }: ListRenderItemInfo<NearbyPlace>) => (

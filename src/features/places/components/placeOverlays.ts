@@ -21,7 +21,7 @@ const IS_CLUSTER: ExpressionSpecification = ['!', IS_PIN];
 
 /** Summing `placeCount` lets the map merge the server's clusters as well as single places. */
 const CLUSTERING = {
-  radius: 44,
+  radius: 54,
   maxZoom: 17,
   properties: { placeCount: [['+', ['accumulated'], PLACE_COUNT], PLACE_COUNT] },
 };

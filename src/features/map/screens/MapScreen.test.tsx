@@ -199,7 +199,7 @@ describe('location access', () => {
   });
 
   test.each([
-    [{ foreground: 'denied' }, 'Location is off', 'Open settings'],
+    [{ foreground: 'denied' }, 'Location access is off', 'Open settings'],
     [{ isServiceEnabled: false }, 'Your phone’s location is off', 'Open settings'],
     [{ isPrecise: false }, 'Stories need your precise location', 'Turn on'],
   ])('%j links to the settings', async (access, expectedText, buttonName) => {

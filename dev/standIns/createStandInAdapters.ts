@@ -58,6 +58,8 @@ export interface StandInAdapters extends Adapters {
   speechSynthesizer: StandInSpeechSynthesizer;
   tokenStore: InMemoryTokenStore;
   MapView: RecordingMapView;
+  /** Every value passed to `setColorScheme`, oldest first. */
+  colorSchemes: string[];
   /** The `httpAdapter` override, which `httpAdapter` calls while the network is online. */
   serverAdapter: AxiosAdapter | undefined;
 }
@@ -73,10 +75,13 @@ export function createStandInAdapters(overrides: Partial<StandInAdapters> = {}):
     networkMonitor = createStandInNetworkMonitor(),
   } = overrides;
   const httpAdapter = createStandInHttpAdapter(networkMonitor, overrides.httpAdapter);
+  const colorSchemes: string[] = [];
   return {
     apiUrl: 'https://api.example.test',
     deviceLanguageCode: 'en',
     generateUuid: () => randomUUID(),
+    colorSchemes,
+    setColorScheme: (scheme) => void colorSchemes.push(scheme),
     clock,
     appStateMonitor,
     networkMonitor,

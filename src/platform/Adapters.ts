@@ -22,6 +22,8 @@ export interface Adapters {
   /** ISO 639-1 code of the device's preferred language. */
   deviceLanguageCode: string;
   generateUuid(): string;
+  /** Sets the scheme of the keyboard and of native dialogs. */
+  setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
   httpAdapter: AxiosAdapter;
   appleAuthenticator: AppleAuthenticator;
   appStateMonitor: AppStateMonitor;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
 import type { Adapters } from './Adapters';
 import { deviceAppleAuthenticator } from './apple/deviceAppleAuthenticator';
 import { createDeviceAppStateMonitor } from './appState/deviceAppStateMonitor';
@@ -24,6 +25,7 @@ export function createDeviceAdapters(): Adapters {
     apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ }),
     deviceLanguageCode: getLocales()[0].languageCode ?? 'en',
     generateUuid: randomUUID,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
     // Expo's fetch rejects the file parts of a React Native FormData.
     httpAdapter: getAdapter('xhr'),
     appleAuthenticator: deviceAppleAuthenticator,

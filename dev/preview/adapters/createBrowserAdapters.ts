@@ -46,6 +46,9 @@ export async function createBrowserAdapters(context: AdapterContext): Promise<Br
     apiUrl,
     deviceLanguageCode: new Intl.Locale(navigator.language).language,
     generateUuid: randomUUID,
+    setColorScheme(scheme) {
+      document.body.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+    },
     httpAdapter,
     clock,
     appStateMonitor,

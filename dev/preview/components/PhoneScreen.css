@@ -11,10 +11,16 @@
   scrollbar-width: none;
 }
 
+/* A modal moves the focus to one of its containers, which a phone does not outline. */
+body > div:not(#root, #simulator) div:not([role='button']):focus {
+  outline: none;
+}
+
 /* The filter makes the system bars dark on a light screen and light on a dark one. */
 .status-bar,
 .home-indicator {
   position: fixed;
+  z-index: 10000;
   pointer-events: none;
   backdrop-filter: blur(24px) grayscale(1) invert(1) contrast(100);
 }
@@ -44,6 +50,8 @@
 
 .lock-screen {
   position: fixed;
+  /* Above react-native-web's modals. */
+  z-index: 10000;
   inset: 0;
   display: flex;
   flex-direction: column;

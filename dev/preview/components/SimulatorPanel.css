@@ -24,7 +24,7 @@
 
 .simulator-toggle {
   position: fixed;
-  z-index: 2;
+  z-index: 10002;
   top: 0;
   left: 50%;
   translate: -50%;
@@ -43,7 +43,7 @@
 
 .simulator-panel {
   position: fixed;
-  z-index: 1;
+  z-index: 10001;
   inset: 0;
   box-sizing: border-box;
   padding: 32px 20px 8px;

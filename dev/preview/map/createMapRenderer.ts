@@ -90,6 +90,9 @@ export function createMapRenderer(container: HTMLElement, initialProps: MapViewP
     renderContent();
   });
   map.on('click', (event) => handlePress(event, renderedProps));
+  map.on('movestart', ({ originalEvent }) => {
+    if (originalEvent) props.onGestureStart?.();
+  });
   map.on('moveend', ({ originalEvent }) => {
     const { lat, lng } = map.getCenter();
     props.onViewportChange?.({

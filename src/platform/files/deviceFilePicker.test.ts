@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { deviceFilePicker as filePicker } from './deviceFilePicker';
 import { CameraPermissionError } from './FilePicker';
 
@@ -14,6 +15,8 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: false }),
 }));
+
+jest.useFakeTimers();
 
 const CANCELLED = { canceled: true, assets: null };
 
@@ -29,6 +32,12 @@ function mockLibraryPhoto(size) {
   return context;
 }
 
+async function pickLibraryPhoto() {
+  const result = filePicker.pickPhoto('library');
+  await jest.runAllTimersAsync();
+  return result;
+}
+
 it('reads a document whose type is unknown', async () => {
   const file = new File(Paths.cache, 'ride.gpx');
   file.writeSync(Uint8Array.of(1, 2));
@@ -42,12 +51,12 @@ it('resolves to null when the user cancels', async () => {
   getDocumentAsync.mockResolvedValue(CANCELLED);
   launchImageLibraryAsync.mockResolvedValue(CANCELLED);
   expect(await filePicker.pickDocument('any')).toBeNull();
-  expect(await filePicker.pickPhoto('library')).toBeNull();
+  expect(await pickLibraryPhoto()).toBeNull();
 });
 
 it('converts a small HEIC photo to JPEG without enlarging it', async () => {
   const { resize } = mockLibraryPhoto({ width: 800, height: 600 });
-  expect(await filePicker.pickPhoto('library')).toMatchObject({
+  expect(await pickLibraryPhoto()).toMatchObject({
     uri: 'file:///photo.jpeg',
     mimeType: 'image/jpeg',
   });
@@ -56,8 +65,18 @@ it('converts a small HEIC photo to JPEG without enlarging it', async () => {
 
 it('bounds the longer edge of a portrait photo', async () => {
   const { resize } = mockLibraryPhoto({ width: 3000, height: 4000 });
-  await filePicker.pickPhoto('library');
+  await pickLibraryPhoto();
   expect(resize).toHaveBeenCalledWith({ width: 1536 });
+});
+
+it('waits for the picker to close on iOS only', async () => {
+  mockLibraryPhoto({ width: 800, height: 600 });
+  const onResult = jest.fn();
+  const result = filePicker.pickPhoto('library').then(onResult);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+  await jest.runAllTimersAsync();
+  await result;
 });
 
 it('rejects when camera permission is denied', async () => {

@@ -6,9 +6,18 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { CameraPermissionError, type FilePicker } from './FilePicker';
 import { getBoundedPhotoSize, PHOTO_JPEG_QUALITY } from './photoSize';
 import { toPickedFile } from './toPickedFile';
+
+const IOS_DISMISSAL_DURATION_MS = 700;
+
+/** iOS delivers the result while the picker is closing. A modal that closes meanwhile stays open. */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
 
 /** Re-encoding also converts HEIC and drops the EXIF data, which can hold a position. */
 async function saveBoundedJpeg(asset: ImagePickerAsset): Promise<string> {
@@ -37,8 +46,10 @@ export const deviceFilePicker: FilePicker = {
     }
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const { assets } = await launchPicker({ mediaTypes: 'images' });
-    if (!assets?.[0]) return null;
-    const uri = await saveBoundedJpeg(assets[0]);
-    return toPickedFile({ uri, name: 'photo.jpg', mimeType: 'image/jpeg' });
+    const [uri] = await Promise.all([
+      assets?.[0] && saveBoundedJpeg(assets[0]),
+      waitForPickerDismissal(),
+    ]);
+    return uri ? toPickedFile({ uri, name: 'photo.jpg', mimeType: 'image/jpeg' }) : null;
   },
 };

@@ -75,6 +75,17 @@ it('reports the first viewport and each gesture', async () => {
   ]);
 });
 
+it('reports the start of a gesture but not of a camera move', async () => {
+  const onGestureStart = jest.fn();
+  await renderLoadedMap({ onGestureStart });
+  for (const userInteraction of [false, true]) {
+    await fireEvent(screen.getByTestId('map-view'), 'regionWillChange', {
+      nativeEvent: { userInteraction },
+    });
+  }
+  expect(onGestureStart).toHaveBeenCalledTimes(1);
+});
+
 it('adds all overlays again when one is inserted below another', async () => {
   await renderLoadedMap({ overlays: [createOverlay('pins')] });
   await screen.rerender(

@@ -28,6 +28,7 @@ export function DeviceMapView({
   cameraDurationMs,
   isInteractive,
   onViewportChange,
+  onGestureStart,
   onMapPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapRef>(null);
@@ -78,6 +79,9 @@ export function DeviceMapView({
         touchRotate={false}
         touchPitch={false}
         onDidFinishLoadingStyle={handleStyleLoad}
+        onRegionWillChange={({ nativeEvent }) => {
+          if (nativeEvent.userInteraction) onGestureStart?.();
+        }}
         onRegionDidChange={({ nativeEvent }) =>
           reportViewport(nativeEvent, nativeEvent.userInteraction)
         }

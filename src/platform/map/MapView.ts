@@ -56,6 +56,8 @@ export interface MapViewProps {
   isInteractive: boolean;
   /** Called when the map is first laid out and whenever a movement ends. */
   onViewportChange?(viewport: MapViewport): void;
+  /** Called when the user begins to pan or zoom. */
+  onGestureStart?(): void;
   /** Called for a press that no overlay handles. */
   onMapPress?(point: LatLon): void;
 }

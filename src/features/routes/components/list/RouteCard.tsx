@@ -6,7 +6,7 @@ import type { Route } from '@/shared/api';
 import { AppText, Badge, Card, Icon, Touchable } from '@/shared/components';
 import { modeIcons, type IconName } from '@/shared/design/icons';
 import { spacing } from '@/shared/design/tokens';
-import { formatDuration, formatKilometres } from '@/shared/i18n/format';
+import { formatKilometres, formatQuantity, toDurationQuantity } from '@/shared/i18n/format';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { estimateDurationS } from '../../services/routeRules';
@@ -28,7 +28,7 @@ export const RouteCard = memo(function RouteCard({
     [modeIcons[route.mode], t(`common:modes.${route.mode}`)],
     ['arrow-left-right', formatKilometres(route.distanceM, language)],
     ['headphones', t('stopCount', { count: route.stops.length })],
-    ['clock-outline', formatDuration(estimateDurationS(route))],
+    ['clock-outline', formatQuantity(toDurationQuantity(estimateDurationS(route)))],
   ];
   const badges = (
     <>

@@ -70,7 +70,7 @@ test(
   },
 );
 
-test('a cold start in airplane mode shows places, routes and trips', async ({
+test('a cold start in airplane mode shows the map, places, routes and trips', async ({
   page,
   phone,
   api,
@@ -93,6 +93,7 @@ test('a cold start in airplane mode shows places, routes and trips', async ({
   await expect(
     page.getByRole('button', { name: translate('offline:button.complete'), exact: true }),
   ).toBeVisible();
+  await expect(await phone.waitForMap()).toHaveAttribute('data-has-basemap', 'true');
   await page.getByRole('button', { name: translate('actions.back') }).click();
   await openTab({ page, translate }, 'Trips');
   await expect(page.getByText('Morning Walk')).toBeVisible();

@@ -71,6 +71,7 @@ test('trip summary', async ({ page, phone, api, language, translate, captureScre
     .slice(0, 3)
     .flatMap(({ polyline }) => decodePolyline(polyline));
   await phone.launchSignedIn(createEmail(), { position });
+  await completeDownload(page, { kind: 'route', route });
   await openRoute({ page, translate }, getLocalizedName(route, language));
   await startOpenRoute({ page, translate });
   await phone.updateSettings({ isAirplaneMode: true, isLocked: true });

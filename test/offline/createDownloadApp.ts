@@ -3,7 +3,7 @@ import { createTestServices } from '../createTestServices';
 import { createPage } from '../mockApi';
 import { createPlace, createRoute, MAIN_SQUARE } from '../records';
 
-export const MEDIA_ROUTE = 'GET /media/:path';
+const MEDIA_ROUTE = 'GET /media/:path';
 export const FILE_SIZE_BYTES = 100_000;
 
 /** A place with the clip `<name>.m4a`, at a distance and bearing from the Main Square. */

@@ -23,8 +23,8 @@ export interface LocalTrip extends Omit<Trip, 'ownerId' | 'trackPath'> {
 export interface TripState {
   /** Trips visible to the current account or guest, newest first. */
   trips: LocalTrip[];
-  /** Trips without an owner. A signed-in user sees them only after `adoptGuestTrips`. */
-  guestTripCount: number;
+  /** Trips without an owner. A signed-in user's list has them only after `adoptGuestTrips`. */
+  guestTrips: LocalTrip[];
 }
 
 export interface TripService {

@@ -1,4 +1,4 @@
 export { GuestTripsPrompt } from './components/GuestTripsPrompt';
-export { TripServiceContext, useTripService } from './hooks/useTripService';
+export { TripServiceContext } from './hooks/useTripService';
 export { TripDetailScreen } from './screens/TripDetailScreen';
 export { TripsScreen } from './screens/TripsScreen';

@@ -27,7 +27,7 @@ export interface DownloadPlan {
 }
 
 /** Plans from the places that are loaded at the time of each call. */
-export interface DownloadPlanner {
+interface DownloadPlanner {
   startCellIds: CellId[];
   allCellIds: CellId[];
   listStopClips(): PlannedFile[];

@@ -24,7 +24,7 @@ export interface RunDependencies extends CoreServices {
   storage: DownloadStorage;
 }
 
-export type RunOutcome = 'complete' | 'awaitingConsent' | 'incomplete';
+type RunOutcome = 'complete' | 'awaitingConsent' | 'incomplete';
 
 /** A moving rider needs the same cells again every few minutes. */
 export function getMaxCellAgeMs({ kind }: Download['source']): number {

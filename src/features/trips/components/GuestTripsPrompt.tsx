@@ -15,7 +15,7 @@ export function GuestTripsPrompt(): ReactElement | null {
   const { t } = useTranslation('trips');
   const { sessionStore } = useCoreServices();
   const tripService = useTripService();
-  const count = useTrips((state) => state.guestTripCount);
+  const count = useTrips((state) => state.guestTrips.length);
   const isFocused = useIsFocused();
   const [isOfferPending, setIsOfferPending] = useState(false);
   const adoption = useAsyncAction(() => {

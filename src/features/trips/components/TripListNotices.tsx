@@ -12,7 +12,7 @@ import { useTripService } from '../hooks/useTripService';
 /** Tells a signed-in user about guest trips, which the list does not show. */
 export function GuestTripsNotice(): ReactElement | null {
   const { t } = useTranslation('trips');
-  const count = useTrips((state) => state.guestTripCount);
+  const count = useTrips((state) => state.guestTrips.length);
   const adoption = useAsyncAction(useTripService().adoptGuestTrips);
   if (useProfile() === null || count === 0) return null;
   return (

@@ -7,7 +7,7 @@ import type { BoundingBox, LatLon, MapCamera } from '@/platform';
 import { IconButton } from '@/shared/components';
 import { useThemeColors } from '@/shared/design/theme';
 import { heights, spacing } from '@/shared/design/tokens';
-import { createBounds, decodePolyline, POLAND_BOUNDS } from '@/shared/geo';
+import { createBounds, decodePolyline, isWithinBounds, POLAND_BOUNDS } from '@/shared/geo';
 import { AppMap, createLineOverlay, createStopOverlays, type StopMarker } from '@/shared/map';
 import type { PlaybackLogItem } from '../hooks/usePlaybackLog';
 import { splitTrackAtGaps } from '../services/trackGeometry';
@@ -18,6 +18,7 @@ export const CARD_OVERLAP = spacing.xxl;
 
 /** Keeps the camera from zooming in too far on a very short track. */
 const CAMERA_MARGIN_M = 50;
+const MARKER_MARGIN_M = 600;
 
 interface TripMapProps {
   trip: LocalTrip;
@@ -36,7 +37,10 @@ function createMarkers(logItems: PlaybackLogItem[], stopIds: string[] = []): Sto
   });
 }
 
-function getBounds(points: LatLon[]): BoundingBox {
+/** Frames the track. The remaining stops of an unfinished route would shrink it to a dot. */
+function getCameraBounds(track: LatLon[], markers: LatLon[]): BoundingBox {
+  const nearbyBounds = track.length > 0 ? createBounds(track, MARKER_MARGIN_M) : POLAND_BOUNDS;
+  const points = [...track, ...markers.filter((marker) => isWithinBounds(marker, nearbyBounds))];
   return points.length > 0 ? createBounds(points, CAMERA_MARGIN_M) : POLAND_BOUNDS;
 }
 
@@ -61,7 +65,7 @@ export function TripMap({ trip, points, logItems, height }: TripMapProps): React
   );
   const camera = useMemo(
     (): MapCamera => ({
-      bounds: getBounds([...preview.flat(), ...markers]),
+      bounds: getCameraBounds(preview.flat(), markers),
       padding: {
         top: top + heights.button + spacing.md,
         bottom: CARD_OVERLAP + heights.target,

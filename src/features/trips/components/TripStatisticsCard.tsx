@@ -18,6 +18,9 @@ import type { LocalTrip } from '../types';
 import { TripModeLine } from './TripModeLine';
 import { TripSyncBadge } from './TripSyncBadge';
 
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 40;
+
 interface TripStatisticsCardProps {
   trip: LocalTrip;
   isSummary: boolean;
@@ -29,6 +32,7 @@ export function TripStatisticsCard({ trip, isSummary }: TripStatisticsCardProps)
   const styles = useStyles();
   const nowMs = useCoreServices().adapters.clock.getTimeMs();
   const { mode, startedAt, endedAt, distanceM, durationS } = trip;
+  const name = getTripName(trip, i18n);
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
@@ -40,8 +44,8 @@ export function TripStatisticsCard({ trip, isSummary }: TripStatisticsCardProps)
             </AppText>
           </View>
         )}
-        <AppText role="heading" variant="title">
-          {getTripName(trip, i18n)}
+        <AppText role="heading" variant={name.length > MAX_TITLE_LENGTH ? 'section' : 'title'}>
+          {name}
         </AppText>
         <View style={styles.metadata}>
           <TripModeLine mode={mode} variant="metadata">

@@ -5,7 +5,7 @@ import { createErrorReply, createPage } from '@test/mockApi';
 import { createTrackPoints, createTripReplies, recordTrip } from '@test/offline/tracks';
 import { createPlace, createProfile, createTrip } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { encodePolyline } from '@/shared/geo';
+import { encodePolyline, isWithinBounds } from '@/shared/geo';
 
 const places = ['Cloth Hall', 'Barbican', 'Wawel'].map((name) =>
   createPlace({ name, audioPath: `${name}.m4a`, audioDurationS: 30 }),
@@ -77,6 +77,24 @@ test('closes the summary to the list of trips', async () => {
   await pressButton('Close');
 
   expect(navigation.getCurrentRoute().name).toBe('Trips');
+});
+
+test("shows the summary of a guest's tour after a sign-in on the way", async () => {
+  await renderTrip({ ownerId: null }, { isSummary: true, profile: createProfile() });
+
+  expect(screen.getByText('Trip saved')).toBeOnTheScreen();
+});
+
+test('frames the track and not a distant stop that was never reached', async () => {
+  const place = createPlace({ name: 'Tyniec Abbey', lon: 19.8 });
+  const unplayedPlaces = [{ placeId: place.id, reason: 'not_reached', distanceM: null }];
+  const { adapters } = await renderTrip(
+    { unplayedPlaces },
+    { replies: { 'GET /places/:id': place } },
+  );
+  await screen.findByText('Tyniec Abbey');
+
+  expect(isWithinBounds(place, adapters.MapView.getProps().camera.bounds)).toBe(false);
 });
 
 test('explains that a trip no longer exists', async () => {

@@ -12,7 +12,10 @@ export function TripDetailScreen({
 }: RootScreenProps<'TripDetail'>): ReactElement {
   const { t } = useTranslation('trips');
   const { tripId, isSummary = false } = route.params;
-  const trip = useTrips(({ trips }) => trips.find(({ id }) => id === tripId));
+  // A tour that a guest started ends as a guest's trip, even after a sign-in on the way.
+  const trip = useTrips(({ trips, guestTrips }) =>
+    [...trips, ...guestTrips].find(({ id }) => id === tripId),
+  );
   // A deleted trip stays on the screen during the closing transition.
   const [closingTrip, setClosingTrip] = useState<typeof trip>();
   const visibleTrip = trip ?? closingTrip;

@@ -10,7 +10,7 @@ import { createTripSync, type TripDependencies } from './tripSync.service';
 
 export function createTripService(dependencies: TripDependencies): TripService {
   const { adapters, sessionStore, i18n } = dependencies;
-  const store = createStore<TripState>(() => ({ trips: [], guestTripCount: 0 }));
+  const store = createStore<TripState>(() => ({ trips: [], guestTrips: [] }));
   const tracks = createTrackRepository(dependencies);
   const trips = createTripRepository(adapters.fileStore, tracks, publishTrips);
   const tripSync = createTripSync(dependencies, trips, tracks);
@@ -22,7 +22,7 @@ export function createTripService(dependencies: TripDependencies): TripService {
   function publishTrips(): void {
     store.setState({
       trips: trips.listTrips(getAccountId()),
-      guestTripCount: trips.listTrips(null).length,
+      guestTrips: trips.listTrips(null),
     });
   }
 

@@ -8,7 +8,7 @@ interface TripTotals {
   playedPlaceCount: number;
 }
 
-export interface TripMonth {
+interface TripMonth {
   startTimeMs: number;
   trips: LocalTrip[];
 }

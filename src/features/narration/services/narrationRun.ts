@@ -110,7 +110,7 @@ export function createNarrationRun(
   /** A cached file times out because of a call or lost headphones, which speech must not override. */
   function isLoadFailure(media: MediaReference, result: StepResult): boolean {
     const isStreamed = mediaCache.getCachedSizeBytes(media.path) === undefined;
-    return result === 'failed' || (result === 'neverStarted' && isStreamed);
+    return result === 'failed' || isStreamed;
   }
 
   function handleStepResult(step: NarrationStep, result: StepResult): void {

@@ -1,8 +1,9 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { getSampleDataPath, readSampleData } from '@test/sampleData';
+import { createTouringDay } from '@test/touringDay';
 import { parseGpx } from '@/features/routes';
-import { createBounds, isWithinBounds } from '@/shared/geo';
+import { createBounds, isWithinBounds, measureLineLengthM } from '@/shared/geo';
 import { createLineIndex } from '@/shared/geo/lineIndex';
 import { parsePlaces } from './placesFile';
 import { replayFixes } from './replayTour';
@@ -16,10 +17,11 @@ async function replayFile(relativePath, speedKmh) {
   return replayFixes(fixes, { places, mode: 'bike', clipDurationS: 30 });
 }
 
-function listPlaceIdsInRange(relativePath) {
-  const line = parseGpx(readSampleData(relativePath)).tracks.flatMap(({ segments }) =>
-    segments.flat(),
-  );
+function readLine(relativePath) {
+  return parseGpx(readSampleData(relativePath)).tracks.flatMap(({ segments }) => segments.flat());
+}
+
+function listPlaceIdsInRange(line) {
   const bounds = createBounds(line, 80);
   const lineIndex = createLineIndex(line);
   return places
@@ -85,10 +87,34 @@ test.each(readdirSync(getSampleDataPath('tracks')).filter((name) => name.endsWit
   async (fileName) => {
     const { trip } = await replayFile(`tracks/${fileName}`);
     expect(trip.playedPlaceIds.toSorted()).toEqual(
-      listPlaceIdsInRange(`tracks/${fileName}`).sort(),
+      listPlaceIdsInRange(readLine(`tracks/${fileName}`)).sort(),
     );
   },
 );
+
+describe('a synthesized touring day with sparse points, stops and long breaks', () => {
+  const line = [
+    'ev10-055-gdansk-poland-gdynia',
+    'ev10-056-gdynia-slawoszyno',
+    'ev10-057-slawoszyno-leba',
+  ].flatMap((name) => readLine(`eurovelo/${name}.gpx`));
+  const fixes = createTouringDay(line, 1);
+  let trip;
+
+  beforeAll(async () => {
+    ({ trip } = await replayFixes(fixes, { places, mode: 'bike', clipDurationS: 30 }));
+  }, 120_000);
+
+  test('measures the raw sum of its segments within 2 percent', () => {
+    expect(trip.distanceM).toBeGreaterThan(100_000);
+    expect(Math.abs(trip.distanceM / measureLineLengthM(fixes) - 1)).toBeLessThan(0.02);
+  });
+
+  test('plays exactly the places within 80 m', () => {
+    expect(trip.playedPlaceIds).not.toEqual([]);
+    expect(trip.playedPlaceIds.toSorted()).toEqual(listPlaceIdsInRange(fixes).sort());
+  });
+});
 
 test('along EuroVelo 10, at least 2.5 times the places in range are played or announced', async () => {
   const fileNames = readdirSync(getSampleDataPath('eurovelo')).filter((name) =>
@@ -98,7 +124,7 @@ test('along EuroVelo 10, at least 2.5 times the places in range are played or an
   let mentionedCount = 0;
   for (const fileName of fileNames) {
     const { trip, announcements } = await replayFile(`eurovelo/${fileName}`, 18);
-    inRangeCount += listPlaceIdsInRange(`eurovelo/${fileName}`).length;
+    inRangeCount += listPlaceIdsInRange(readLine(`eurovelo/${fileName}`)).length;
     mentionedCount += new Set([
       ...trip.playedPlaceIds,
       ...announcements.map(({ placeId }) => placeId),

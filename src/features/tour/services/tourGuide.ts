@@ -5,6 +5,7 @@ import { getDirectionDeg, updateCourse, type Course } from './course';
 import { createApproachAnnouncer } from './notices/approachAnnouncer';
 import { createNextStopScript } from './notices/noticeScripts';
 import { createAudioScheduler, type AudioScheduler } from './playback/audioScheduler';
+import { interpolateFixes } from './playback/fixInterpolation';
 import { createPlaybackQueue } from './playback/playbackQueue';
 import type { PlayHistory } from './playback/playHistory';
 import { createTourScope } from './playback/tourScope';
@@ -61,11 +62,13 @@ export function createTourGuide(
   }
 
   function handleFix({ fix, canTrigger }: GuideFix): void {
+    const previousFix = course?.position;
     course = updateCourse(course, fix);
     history.updatePosition(fix, scope.getTriggerRadiusM());
     queue.updatePosition(fix);
     if (!canTrigger) return;
     routeProgress.updatePosition(fix);
+    if (previousFix) interpolateFixes(previousFix, fix, mode).forEach(queue.addTriggeredPlaces);
     queue.addTriggeredPlaces(fix);
   }
 

@@ -19,7 +19,7 @@ export function isRecordable({ accuracyM }: LocationFix): boolean {
   return accuracyM <= MAX_RECORDING_ACCURACY_M;
 }
 
-function classifyStep(
+export function classifyStep(
   from: LocationFix,
   to: LocationFix,
   mode: TravelMode,

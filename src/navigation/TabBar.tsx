@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSyncItems } from '@/features/sync/ui';
 import { AppText, Icon, Touchable } from '@/shared/components';
 import type { IconName } from '@/shared/design/icons';
 import { createThemedStyles } from '@/shared/design/theme';
@@ -16,8 +17,9 @@ const TAB_ICONS: Record<keyof TabParamList, { selected: IconName; unselected: Ic
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'sync']);
   const styles = useStyles();
+  const hasFailedSyncItem = useSyncItems().some(({ status }) => status === 'failed');
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
@@ -40,6 +42,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
+              {name === 'Settings' && hasFailedSyncItem && (
+                <View role="img" aria-label={t('sync:status.failed')} style={styles.attentionDot} />
+              )}
             </View>
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}
@@ -71,6 +76,15 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: 15,
     overflow: 'hidden',
+  },
+  attentionDot: {
+    position: 'absolute',
+    top: 2,
+    right: 12,
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.error,
   },
   selectedIndicator: { backgroundColor: colors.primaryContainer },
 }));

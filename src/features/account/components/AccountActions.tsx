@@ -27,11 +27,7 @@ export function AccountActions({ onSignedOut }: { onSignedOut?: () => void }): R
   return (
     <>
       <ListSection>
-        <ListRow
-          icon="logout"
-          title={t('signOut.action')}
-          onPress={unsentItemCount > 0 ? () => setIsConfirming(true) : signOut}
-        />
+        <ListRow icon="logout" title={t('signOut.action')} onPress={() => setIsConfirming(true)} />
         <ListRow
           icon="trash-can-outline"
           title={t('deletion.action')}
@@ -42,10 +38,14 @@ export function AccountActions({ onSignedOut }: { onSignedOut?: () => void }): R
       {isConfirming && (
         <ConfirmSheet
           title={t('signOut.confirmTitle')}
-          message={t('signOut.unsentItems', { count: unsentItemCount })}
+          message={t('signOut.message')}
           confirmAction={{ label: t('signOut.confirm'), tone: 'error', onPress: signOut }}
           onCancel={() => setIsConfirming(false)}
-        />
+        >
+          {unsentItemCount > 0 && (
+            <Banner tone="warning" message={t('signOut.unsentItems', { count: unsentItemCount })} />
+          )}
+        </ConfirmSheet>
       )}
     </>
   );

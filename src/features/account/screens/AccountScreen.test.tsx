@@ -32,10 +32,11 @@ test('a blank display name is refused', async () => {
   expect(await screen.findByText('Use 1 to 80 characters.')).toBeOnTheScreen();
 });
 
-test('signing out with nothing unsent takes one tap', async () => {
+test('a confirmed sign-out is acknowledged', async () => {
   await renderApp('Account', { profile });
 
   await pressButton(/Sign out/);
+  await pressButton('Yes, sign out');
 
   expect(await screen.findByText('You are signed out.')).toBeOnTheScreen();
 });

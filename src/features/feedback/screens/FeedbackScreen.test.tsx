@@ -87,6 +87,18 @@ test('a refusal keeps the message in the form', async () => {
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Keep this text.');
 });
 
+test('a refused message marks the Settings tab', async () => {
+  const app = await createTestServices({
+    replies: { 'POST /feedback': createErrorReply(422, 'validation_failed') },
+  });
+  const request = { id: app.adapters.generateUuid(), text: 'Refused' };
+  await expect(app.services.feedbackService.sendFeedback(request)).rejects.toThrow();
+
+  await renderApp('Trips', { app });
+
+  expect(screen.getByLabelText('Needs attention')).toBeOnTheScreen();
+});
+
 test('closing with typed text asks first', async () => {
   await renderApp('Feedback');
   await fireEvent.changeText(screen.getByLabelText('Your message'), 'Draft');

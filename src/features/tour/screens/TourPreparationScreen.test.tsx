@@ -101,6 +101,17 @@ test('Start when ready starts the tour once the download is complete', async () 
   expect(await findPauseButton()).toBeOnTheScreen();
 });
 
+test('a download that hangs offers Start now after 15 s', async () => {
+  const { adapters } = await renderPreparation({
+    params: { routeId: route.id },
+    arrange: ({ api }) => api.setReply('GET /places', () => new Promise(() => {})),
+  });
+
+  await act(() => adapters.clock.advanceTime(15_000));
+
+  expect(screen.getByRole('button', { name: 'Start now' })).toBeEnabled();
+});
+
 test('the switch limits a route tour to its stops', async () => {
   const { services } = await renderPreparation({ params: { routeId: route.id } });
   await fireEvent.press(screen.getByRole('switch'));

@@ -43,11 +43,6 @@ export function TourMap({ tour, isExpanded, onExpandedChange }: TourMapProps): R
     return center ? { center, zoom, padding } : { bounds: POLAND_BOUNDS };
   }, [center, zoom, controlsBottom]);
 
-  function handleViewportChange(nextViewport: MapViewport): void {
-    setViewport(nextViewport);
-    if (nextViewport.isUserGesture) setFrozenCenter(center);
-  }
-
   function toggleExpanded(): void {
     setFrozenCenter(undefined);
     onExpandedChange(!isExpanded);
@@ -59,7 +54,8 @@ export function TourMap({ tour, isExpanded, onExpandedChange }: TourMapProps): R
       camera={camera}
       isInteractive={isExpanded}
       hasStatusBarShade
-      onViewportChange={handleViewportChange}
+      onViewportChange={setViewport}
+      onGestureStart={() => setFrozenCenter(center)}
       attributionStyle={styles.attribution}
       style={[styles.map, { minHeight: controlsBottom + spacing.xxxl + radii.sheet }]}
     >

@@ -8,10 +8,10 @@ import { Banner, Card, SheetLayout, StickyBar, SwitchRow } from '@/shared/compon
 import { formatKilometres } from '@/shared/i18n/format';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useLocationAccess, usePosition } from '@/shared/location/usePosition';
+import { useStartReadiness } from '../../hooks/useStartReadiness';
 import { useTourDownload } from '../../hooks/useTourDownload';
 import { useTourStart } from '../../hooks/useTourStart';
 import type { TourOptions, TourPlan } from '../../types';
-import { getStartReadiness } from '../../utils/startReadiness';
 import { getTourTitle } from '../../utils/tourTitle';
 import { KeepScreenAwake } from '../KeepScreenAwake';
 import { AccessNotices } from './AccessNotices';
@@ -40,7 +40,7 @@ export function PreparationSheet({
     ? { kind: 'route', route, isStopsOnly }
     : { kind: 'freeRide', mode, guideLine: guideLine ?? undefined };
   const download = useTourDownload(options, position);
-  const readiness = getStartReadiness(download);
+  const readiness = useStartReadiness(download);
   const { requestStart, isScheduled, isStarting } = useTourStart(options, readiness);
 
   const detail = route ? formatKilometres(route.distanceM, language) : i18n.t(`modes.${mode}`);

@@ -88,6 +88,15 @@ describe('route detail', () => {
     expect(await screen.findByText(/reach the server/)).toBeOnTheScreen();
   });
 
+  test('sharing with an expired session leads to Sign-in', async () => {
+    const replies = { 'POST /routes/:id/share': createErrorReply(401, 'unauthenticated') };
+    const { navigation } = await renderRouteScreen('RouteDetail', ownRoute, { profile, replies });
+    await pressButton('Share');
+    await pressButton('Sign in');
+
+    expect(navigation.getCurrentRoute().name).toBe('SignIn');
+  });
+
   test('a curator publishes a route with its name in both languages', async () => {
     const { api } = await renderRouteScreen('RouteDetail', ownRoute, {
       profile: { ...profile, role: 'curator' },

@@ -50,7 +50,7 @@ test('a file with several tracks lets the user choose', async () => {
 test('saves the places in range together with one that the user adds', async () => {
   const { services } = await importFile(GPX_FILE, { profile: createProfile() });
   await fireEvent.press(
-    await screen.findByRole('checkbox', { name: /300\sm off the line/, checked: false }),
+    await screen.findByRole('checkbox', { name: /300\sm off the route/, checked: false }),
   );
   await pressButton('Save route');
   await screen.findByText(/^Saved on this phone/);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { SyncHandler } from '@/features/sync';
-import { ApiError, type ApiClient, type Route } from '@/shared/api';
+import { ApiError, type Route } from '@/shared/api';
 import { selectRoute } from '../store/routeStore';
 import type { RouteContext } from './routeContext';
 import { getLatestEdit, revertLocalChanges, type RouteRecord } from './routeRecord';

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Route } from '@/shared/api';
 import {
   AppButton,
@@ -19,6 +20,7 @@ import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { describeError } from '@/shared/i18n/describeError';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
+import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useCoreServices } from '@/shared/services/useCoreServices';
 import { useRequest } from '../../hooks/useRequest';
 import { useRouteService } from '../../hooks/useRouteService';
@@ -29,12 +31,23 @@ interface ShareSheetProps {
 }
 
 export function ShareSheet({ route, onClose }: ShareSheetProps): ReactElement {
-  const { t, i18n } = useTranslation(['routes', 'common']);
+  const { t, i18n } = useTranslation(['routes', 'common', 'errors']);
   const name = getLocalizedName(route, useLanguage());
   const { shareRoute } = useRouteService();
   const link = useRequest(useCallback(() => shareRoute(route.id), [shareRoute, route.id]));
+  const navigation = useRootNavigation();
+  const isSessionExpired = useStore(useCoreServices().sessionStore).sessionToken === null;
+
+  function openSignIn(): void {
+    onClose();
+    navigation.navigate('SignIn');
+  }
 
   function renderLink(): ReactElement {
+    if (isSessionExpired) {
+      const action = { label: t('common:actions.signIn'), onPress: openSignIn };
+      return <Banner tone="warning" message={t('errors:api.unauthenticated')} action={action} />;
+    }
     if (link.value !== undefined)
       return <LinkActions route={route} title={name} url={link.value} onClose={onClose} />;
     if (link.isLoading) {

@@ -183,6 +183,7 @@ test('feedback-inbox', async ({ page, phone, api, curator, captureScreen, transl
   await page.getByRole('radio', { name: translate('review:inbox.filters.resolved') }).click();
   await curator.waitForText('review:inbox.user');
   await captureScreen('feedback-inbox', 'resolved');
+  await expect(page.getByText(translate('review:inbox.resolvedToast'))).toBeHidden();
 
   await phone.updateSettings({ isAirplaneMode: true });
   await curator.waitForText('review:list.offline');

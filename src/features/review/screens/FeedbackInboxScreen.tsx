@@ -63,6 +63,7 @@ function InboxContent(): ReactElement {
     <>
       <View style={styles.filters}>
         <SegmentedControl
+          isFullWidth
           label={t('inbox.filterLabel')}
           options={options}
           value={filter}

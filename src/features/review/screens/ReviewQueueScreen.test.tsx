@@ -144,7 +144,7 @@ test("a common reason is sent in the contributor's language", async () => {
   await screen.findByText(mill.description);
   expect(getServerPlace(oak.id)).toMatchObject({
     status: 'rejected',
-    rejectReason: 'To miejsce jest już w Po Drodze.',
+    rejectReason: 'To miejsce jest już na naszej mapie.',
   });
 });
 

@@ -12,6 +12,7 @@ import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 const MAP_ZOOM = 15;
 /** Leaves room above the point for the pin. */
 const MAP_PADDING = { top: spacing.xxxl, right: 0, bottom: 0, left: 0 };
+const MAP_PADDING_BESIDE_PHOTO = { ...MAP_PADDING, right: 104 };
 
 /** The pin among published places, and the photo. A press shows the place as users will see it. */
 export const SubmissionMedia = memo(function SubmissionMedia({
@@ -24,10 +25,11 @@ export const SubmissionMedia = memo(function SubmissionMedia({
   const navigation = useRootNavigation();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { overlays } = usePlaceOverlays({ viewport });
-  const { lat, lon } = place;
+  const { lat, lon, photoPath } = place;
+  const padding = photoPath === null ? MAP_PADDING : MAP_PADDING_BESIDE_PHOTO;
   const camera = useMemo(
-    () => ({ center: { lat, lon }, zoom: MAP_ZOOM, padding: MAP_PADDING }),
-    [lat, lon],
+    () => ({ center: { lat, lon }, zoom: MAP_ZOOM, padding }),
+    [lat, lon, padding],
   );
   const pinOverlay = useMemo(() => createSelectedPinOverlay(place), [place]);
   return (
@@ -42,7 +44,7 @@ export const SubmissionMedia = memo(function SubmissionMedia({
         onViewportChange={setViewport}
         style={styles.map}
       />
-      {place.photoPath !== null && <PlaceImage place={place} style={styles.photo} />}
+      {photoPath !== null && <PlaceImage place={place} style={styles.photo} />}
     </Touchable>
   );
 });

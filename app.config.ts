@@ -8,7 +8,8 @@ const BRAND_COLOR = '#1B5E20';
 
 /** The server that answers the API also serves the sign-in and share links. */
 function getLinkHost(): string | null {
-  const { EXPO_PUBLIC_API_URL: apiUrl = '', EAS_BUILD_PROFILE: buildProfile } = process.env;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  const buildProfile = process.env.EAS_BUILD_PROFILE;
   if (apiUrl.startsWith('https://')) return new URL(apiUrl).hostname;
   if (buildProfile && buildProfile !== 'development') {
     throw new Error(`Profile ${buildProfile} needs HTTPS, but EXPO_PUBLIC_API_URL=${apiUrl}`);

@@ -48,7 +48,7 @@ describe('during a download', () => {
   });
 
   test('cancels', async () => {
-    await pressButton('Cancel download');
+    await pressButton('Stop download');
 
     expect(screen.getByRole('button', { name: 'Resume download' })).toBeOnTheScreen();
   });

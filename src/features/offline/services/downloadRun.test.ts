@@ -145,15 +145,24 @@ describe('on mobile data', () => {
     expect(app.getDownload().status).toBe('complete');
   });
 
+  test("asks before any file when the stops' clips exceed the limit", async () => {
+    app.catalog.at(-1).audioDurationS = 7000;
+
+    await downloadRoute();
+
+    expect(app.getDownload().status).toBe('awaitingConsent');
+    expect(app.getRequestedPaths()).toEqual([]);
+  });
+
   describe('with more than 50 MB', () => {
     beforeEach(async () => {
       app.catalog.push(createNarratedPlace('long', 1000, 0, { audioDurationS: 7000 }));
       await downloadRoute();
     });
 
-    test('asks before downloading any file', () => {
-      expect(app.getDownload().status).toBe('awaitingConsent');
-      expect(app.getRequestedPaths()).toEqual([]);
+    test("asks before downloading more than the stops' clips", () => {
+      expect(app.getDownload()).toMatchObject({ status: 'awaitingConsent', areStopsCached: true });
+      expect(app.getRequestedPaths()).toEqual(['first-stop.m4a', 'second-stop.m4a']);
     });
 
     test('continues when the user agrees', async () => {

@@ -14,6 +14,8 @@ import type { DownloadStorage } from './downloadStorage';
 import type { MapPack } from './mapPacks';
 
 const MAX_UNCONFIRMED_METERED_BYTES = 50_000_000;
+/** Stop clips up to this size are fetched before the total is known, so the tour starts early. */
+const MAX_UNPLANNED_METERED_BYTES = 10_000_000;
 const MAX_CONCURRENT_FILE_COUNT = 3;
 /** With a poor signal, each remaining file would otherwise wait for its own timeout. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 6;
@@ -64,11 +66,14 @@ export async function runDownload(
     );
   }
 
-  /** The size is unknown until there is a plan. */
   function needsConsent(): boolean {
+    if (!isSizeLimited()) return false;
     const { estimatedBytes, downloadedBytes } = getDownload();
-    const missingBytes = plan ? estimatedBytes - downloadedBytes : Infinity;
-    return isSizeLimited() && missingBytes > MAX_UNCONFIRMED_METERED_BYTES;
+    if (plan) return estimatedBytes - downloadedBytes > MAX_UNCONFIRMED_METERED_BYTES;
+    const stopClipBytes = planner
+      .listStopClips()
+      .reduce((sum, clip) => sum + clip.estimatedBytes, 0);
+    return stopClipBytes > MAX_UNPLANNED_METERED_BYTES;
   }
 
   function publishProgress(): void {

@@ -54,6 +54,20 @@ test('keeps an item through a day of server errors', async () => {
   expect(getItems()).toMatchObject([{ recordId: 'a', status: 'waiting' }]);
 });
 
+test('sends a later item while two earlier ones keep failing slowly', async () => {
+  const { adapters, enqueueText, setReply, getItems } = await createTestQueue();
+  setReply(({ body }) =>
+    body.text === 'c'
+      ? {}
+      : new Promise((resolve) => adapters.clock.startTimeout(() => resolve(SERVER_ERROR), 300_000)),
+  );
+  for (const text of ['a', 'b', 'c']) await enqueueText(text);
+
+  await adapters.clock.advanceTime(600_000);
+
+  expect(getItems()).toMatchObject([{ recordId: 'a' }, { recordId: 'b' }]);
+});
+
 test('skips the backoff on reconnect', async () => {
   const { setOnline, getItems } = await createQueueAfterFailure();
 

@@ -12,7 +12,7 @@ interface SchedulerOptions {
   onChange(): void;
 }
 
-/** Decides when each entry is sent: one at a time, oldest first, each after its own backoff. */
+/** Decides when each entry is sent: one at a time, each after its own backoff. */
 interface SyncScheduler {
   startProcessing(): void;
   /** Call after every change to the entries. */
@@ -75,7 +75,16 @@ export function createSyncScheduler(
   function scheduleNextAttempt(): void {
     const nowMs = clock.getTimeMs();
     let dueTimeMs = Infinity;
-    for (const entry of entries.listEntries().filter(canSend)) {
+    // By age alone, two uploads that keep timing out would alternate and starve later items.
+    const candidates = entries
+      .listEntries()
+      .filter(canSend)
+      .sort(
+        (first, second) =>
+          first.failureCount - second.failureCount ||
+          first.item.sequenceNumber - second.item.sequenceNumber,
+      );
+    for (const entry of candidates) {
       dueTimeMs = Math.min(dueTimeMs, Math.max(entry.dueTimeMs, pauseEndTimeMs));
       if (dueTimeMs <= nowMs) return startAttempt(entry);
     }

@@ -4,6 +4,7 @@ import { encodePolyline, simplifyLine } from '@/shared/geo';
 import { useAsyncAction, type AsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useCoreServices } from '@/shared/services/useCoreServices';
+import { splitTrackAtGaps } from '../services/trackGeometry';
 import { getTripName } from '../services/tripSummary';
 import type { LocalTrip } from '../types';
 import { useTripService } from './useTripService';
@@ -28,7 +29,7 @@ export function useTripActions(
     fileSharer.shareGpxFile(await tripService.exportGpx(trip)),
   );
   const saveAsRoute = useAsyncAction(async () => {
-    const points = await tripService.loadTrack(trip.id);
+    const points = splitTrackAtGaps(await tripService.loadTrack(trip.id)).flat();
     const polyline = encodePolyline(simplifyLine(points, LINE_TOLERANCE_M));
     navigation.navigate('RouteImport', {
       line: { name: getTripName(trip, i18n), mode: trip.mode, polyline },

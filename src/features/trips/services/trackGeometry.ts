@@ -5,6 +5,7 @@ const MIN_PREVIEW_TOLERANCE_M = 2;
 /** About one pixel on a phone's map that shows the whole track. */
 const PREVIEW_TOLERANCE_FRACTION = 1 / 500;
 
+/** Omits a lone point between two gaps, which is how a train ride is recorded. */
 export function splitTrackAtGaps(points: readonly TrackPoint[]): TrackPoint[][] {
   const segments: TrackPoint[][] = [];
   for (const point of points) {
@@ -12,7 +13,7 @@ export function splitTrackAtGaps(points: readonly TrackPoint[]): TrackPoint[][] 
     if (lastSegment && !point.isAfterGap) lastSegment.push(point);
     else segments.push([point]);
   }
-  return segments;
+  return segments.filter((segment) => segment.length > 1);
 }
 
 /** One simplified polyline per segment, small enough to be stored and listed with the trip. */

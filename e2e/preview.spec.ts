@@ -1,4 +1,5 @@
-import { expect, test } from './support';
+import kazimierz from '../server/dev/seed/routes/kazimierz.json';
+import { expect, getSeedPlace, test } from './support';
 
 const GPX_TEXT = `<gpx version="1.1"><trk><trkseg>
   <trkpt lat="52.2297" lon="21.0122"/><trkpt lat="52.2397" lon="21.0122"/>
@@ -38,6 +39,20 @@ test('a tour starts the ride and plays a clip aloud', async ({ page, phone }) =>
   await expect.poll(() => phone.getPlayedPlaceNames()).not.toEqual([]);
   const { ride } = await page.evaluate(() => window.simulator.store.getState());
   expect(ride.travelledM).toBeGreaterThan(0);
+});
+
+test("a route tour rides along the route's own line", async ({ page, phone, api }) => {
+  const { items: routes } = await api.sendRequest('GET', '/routes');
+  const route = routes.find(({ id }) => id === kazimierz.id);
+  await phone.launchApp({ isAutoRideEnabled: true });
+  await page.evaluate((options) => window.services.tourController.startTour(options), {
+    kind: 'route',
+    route,
+  });
+
+  const secondStopName = getSeedPlace(kazimierz.stopSlugs[1]).en.name;
+  // The route was not downloaded, so its stops are spoken.
+  await expect.poll(() => phone.getSpokenTexts()).toContain(secondStopName);
 });
 
 test('simulated time does not go backwards across a restart', async ({ page, phone }) => {

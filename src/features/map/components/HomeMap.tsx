@@ -75,7 +75,8 @@ export function HomeMap({ focusPoint }: { focusPoint?: LatLon }): ReactElement {
         onOpenChange={setIsSearchOpen}
         onPlacePress={openSearchResult}
       />
-      <View aria-hidden={isSearchOpen} style={styles.fill}>
+      {/* Without collapsable={false}, toggling aria-hidden re-attaches the native map. */}
+      <View collapsable={false} aria-hidden={isSearchOpen} style={styles.fill}>
         <PositionMap
           camera={camera}
           overlays={overlays}

@@ -1,5 +1,6 @@
 import BottomSheet, {
   BottomSheetFlatList,
+  type BottomSheetBackgroundProps,
   type BottomSheetFlatListMethods,
 } from '@gorhom/bottom-sheet';
 import { memo, useMemo, useRef, type ReactElement } from 'react';
@@ -79,7 +80,7 @@ export const NearbySheet = memo(function NearbySheet({
         animateOnMount={false}
         accessible={false}
         handleComponent={null}
-        backgroundStyle={styles.background}
+        backgroundComponent={SheetBackground}
         onChange={handleIndexChange}
       >
         <NearbyHeader
@@ -106,11 +107,15 @@ export const NearbySheet = memo(function NearbySheet({
   );
 });
 
+/** The library's own background is announced to screen readers, with an English label. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   recovery: { position: 'absolute', left: spacing.xxxl, right: spacing.xxxl, bottom: 0 },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     boxShadow: FLOATING_SHADOW,

@@ -31,7 +31,6 @@ const PIN_LAYOUT = {
   'icon-size': MAP_IMAGE_SCALE,
   'icon-anchor': 'bottom',
   'icon-allow-overlap': true,
-  'icon-padding': 0,
 } as const;
 
 const SELECTED_PIN_LAYERS: MapLayer[] = [

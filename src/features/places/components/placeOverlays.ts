@@ -100,7 +100,8 @@ function createLabelLayers(sourceId: string, colors: ThemeColors): MapLayer[] {
         'text-font': MAP_LABEL_FONT,
         'text-size': 12,
         'text-anchor': 'top',
-        'text-offset': [0, 0.25],
+        // More than the default icon and text padding, or a name collides with its own pin.
+        'text-offset': [0, 0.42],
         'text-max-width': 8,
         'text-line-height': 1.15,
       },

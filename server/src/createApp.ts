@@ -1,13 +1,18 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { registerCatalogRoutes } from './catalog/catalogRoutes.ts';
 import type { Services } from './createServices.ts';
 import { registerAccountRoutes } from './features/accounts/accounts.router.ts';
+import { registerAddressRoutes } from './features/addresses/addresses.router.ts';
 import { registerFeedbackRoutes } from './features/feedback/feedback.router.ts';
 import { registerHealthRoutes } from './features/health/health.router.ts';
 import type { AppIdentifiers } from './features/links/appAssociation.ts';
 import { registerLinkRoutes } from './features/links/links.router.ts';
+import { registerMapRoutes } from './features/map/map.router.ts';
+import { registerMediaRoutes } from './features/media/media.router.ts';
+import { registerPlaceRoutes } from './features/places/places.router.ts';
+import { registerPublishedPlaceRoutes } from './features/places/publishedPlaces.router.ts';
+import { registerRouteRoutes } from './features/routes/routes.router.ts';
 import { registerTripRoutes } from './features/trips/trips.router.ts';
 import { createApiRouter } from './http/apiRouter.ts';
 import { handleError, handleUnknownPath } from './http/errorHandler.ts';
@@ -40,7 +45,12 @@ export function createApp(dependencies: AppDependencies): Express {
     (token) => services.sessions.findSessionProfile(token),
     rateLimiter,
   );
-  registerCatalogRoutes(api, services);
+  registerPublishedPlaceRoutes(api, services.publishedPlaces);
+  registerMapRoutes(api, services.map);
+  registerPlaceRoutes(api, services.places);
+  registerMediaRoutes(api, services.media, services.mediaAccess);
+  registerRouteRoutes(api, services.routes);
+  registerAddressRoutes(api, services.addresses);
   registerAccountRoutes(api, services);
   registerTripRoutes(api, services.trips);
   registerFeedbackRoutes(api, services.feedback);

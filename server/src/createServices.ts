@@ -75,7 +75,10 @@ export function createServices(dependencies: ServiceDependencies): Services {
     deletion: createDeletionService({
       profiles: repositories.profiles,
       sessions: repositories.sessions,
-      revokeShareLinks: (profileId) => repositories.routes.clearShareTokensOfOwner(profileId),
+      async withdrawUserContent(profileId) {
+        await repositories.routes.clearShareTokensOfOwner(profileId);
+        await catalog.places.withdrawPendingPlaces(profileId);
+      },
       revokeAppleTokens: (profileId) => signInServices.appleSignIn.revokeTokens(profileId),
       async eraseUserData(profileId) {
         await repositories.trips.deleteTripsByOwner(profileId);

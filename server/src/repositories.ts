@@ -1,7 +1,3 @@
-import {
-  createPostgresCatalogRepositories,
-  type CatalogRepositories,
-} from './catalog/catalogRepositories.ts';
 import { pingDatabase, type Database } from './database/database.ts';
 import {
   createPostgresChallengeRepository,
@@ -20,14 +16,25 @@ import {
   type FeedbackRepository,
 } from './features/feedback/feedback.repository.ts';
 import {
+  createPostgresMediaRepository,
+  type MediaRepository,
+} from './features/media/media.repository.ts';
+import type { PlaceRepository } from './features/places/places.repository.ts';
+import { createPostgresPlaceRepository } from './features/places/postgresPlaceRepository.ts';
+import { createPostgresRouteRepository } from './features/routes/postgresRouteRepository.ts';
+import type { RouteRepository } from './features/routes/routes.repository.ts';
+import {
   createPostgresTripRepository,
   type TripRepository,
 } from './features/trips/trips.repository.ts';
 
-export interface Repositories extends CatalogRepositories {
+export interface Repositories {
   profiles: ProfileRepository;
   sessions: SessionRepository;
   challenges: ChallengeRepository;
+  places: PlaceRepository;
+  routes: RouteRepository;
+  media: MediaRepository;
   trips: TripRepository;
   feedback: FeedbackRepository;
   /** Rejects while the storage behind the repositories is unreachable. */
@@ -36,10 +43,12 @@ export interface Repositories extends CatalogRepositories {
 
 export function createPostgresRepositories(database: Database): Repositories {
   return {
-    ...createPostgresCatalogRepositories(database),
     profiles: createPostgresProfileRepository(database),
     sessions: createPostgresSessionRepository(database),
     challenges: createPostgresChallengeRepository(database),
+    places: createPostgresPlaceRepository(database),
+    routes: createPostgresRouteRepository(database),
+    media: createPostgresMediaRepository(database),
     trips: createPostgresTripRepository(database),
     feedback: createPostgresFeedbackRepository(database),
     checkStorage: () => pingDatabase(database),

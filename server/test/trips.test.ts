@@ -35,6 +35,12 @@ describe('POST /trips', () => {
     expect(trip.startedAt).toBe('2027-05-01T08:00:00.000Z');
   });
 
+  it('rounds a fractional distance and duration', async () => {
+    const { trip } = await createUserWithTrip({ distanceM: 2013.6, durationS: 480.2 });
+
+    expect(trip).toMatchObject({ distanceM: 2014, durationS: 480 });
+  });
+
   it('answers a repeat with the stored trip', async () => {
     const { user, trip } = await createUserWithTrip();
 

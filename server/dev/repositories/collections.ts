@@ -22,3 +22,15 @@ export function listNewestFirst<Item extends { id: string }>(
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1))
     .slice(0, limit);
 }
+
+/** Returns up to `limit` items that follow `after`, by createdAt and id, ascending. */
+export function listOldestFirst<Item extends { id: string; createdAt: string }>(
+  items: Item[],
+  after: TimeCursor | null,
+  limit: number,
+): Item[] {
+  return listNewestFirst(items, (item) => item.createdAt, null, Infinity)
+    .reverse()
+    .filter((item) => !after || item.createdAt + item.id > after.timestamp + after.id)
+    .slice(0, limit);
+}

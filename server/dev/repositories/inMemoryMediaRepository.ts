@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { MediaRecord, MediaRepository } from '../../src/features/media/media.repository.ts';
 
 export function createInMemoryMediaRepository(): MediaRepository {
@@ -16,8 +17,12 @@ export function createInMemoryMediaRepository(): MediaRepository {
 
   return {
     async insertRecord(record) {
-      if (findById(record.id)) return false;
       recordsByPath.set(record.path, record);
+    },
+    async assignId(path, id) {
+      const record = recordsByPath.get(path);
+      if (!record || findById(id)) return false;
+      recordsByPath.set(path, { ...record, id });
       return true;
     },
     findById: async (id) => findById(id),
@@ -31,6 +36,12 @@ export function createInMemoryMediaRepository(): MediaRepository {
         const record = recordsByPath.get(path);
         if (record) recordsByPath.set(path, { ...record, ...changes });
       }
+    },
+    async detachIfExpired(path, now) {
+      const record = recordsByPath.get(path);
+      if (!record || record.retainedUntil > now) return false;
+      recordsByPath.set(path, { ...record, id: randomUUID(), ownerId: null });
+      return true;
     },
     async deleteByPath(path) {
       recordsByPath.delete(path);

@@ -3,9 +3,8 @@ import { listMediaPaths } from '../../src/features/places/placeRules.ts';
 import type { PlaceRepository } from '../../src/features/places/places.repository.ts';
 import type { Place } from '../../src/features/places/places.schema.ts';
 import { isInBoundingBox } from '../../src/geo/coordinates.ts';
-import { listNewestFirst } from './collections.ts';
+import { listNewestFirst, listOldestFirst } from './collections.ts';
 import { createInMemoryPublishedPlaceQueries } from './inMemoryPublishedPlaceQueries.ts';
-import { listOldestFirst } from './listOldestFirst.ts';
 
 export function createInMemoryPlaceRepository(): PlaceRepository {
   const placesById = new Map<string, Place>();
@@ -45,6 +44,11 @@ export function createInMemoryPlaceRepository(): PlaceRepository {
       if (storedPlace?.updatedAt !== expectedUpdatedAt) return false;
       storePlace({ ...place, createdBy: storedPlace.createdBy });
       return true;
+    },
+    async rejectPendingByCreator(userId, changes) {
+      for (const place of filterPlaces(({ createdBy }) => createdBy === userId)) {
+        if (place.status === 'pending') storePlace({ ...place, ...changes, status: 'rejected' });
+      }
     },
     async eraseCreator(userId) {
       for (const place of filterPlaces(({ createdBy }) => createdBy === userId)) {

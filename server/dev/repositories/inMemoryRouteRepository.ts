@@ -1,6 +1,5 @@
 import type { RouteRecord, RouteRepository } from '../../src/features/routes/routes.repository.ts';
-import { deleteMatching } from './collections.ts';
-import { listOldestFirst } from './listOldestFirst.ts';
+import { deleteMatching, listOldestFirst } from './collections.ts';
 
 type RoutePredicate = (route: RouteRecord) => boolean;
 
@@ -16,6 +15,10 @@ export function createInMemoryRouteRepository(): RouteRepository {
     for (const route of filterRoutes(isMatch)) routesById.set(route.id, { ...route, ...changes });
   }
 
+  function revokeLinks(isMatch: RoutePredicate): void {
+    updateMatching(isMatch, { shareToken: null, hasRevokedLink: true });
+  }
+
   return {
     async insertRoute(route) {
       if (routesById.has(route.id) || deletedIds.has(route.id)) return false;
@@ -25,7 +28,8 @@ export function createInMemoryRouteRepository(): RouteRepository {
     async updateRoute(route, expectedUpdatedAt) {
       const storedRoute = routesById.get(route.id);
       if (storedRoute?.updatedAt !== expectedUpdatedAt) return false;
-      routesById.set(route.id, { ...route, shareToken: storedRoute.shareToken });
+      const { shareToken, hasRevokedLink } = storedRoute;
+      routesById.set(route.id, { ...route, shareToken, hasRevokedLink });
       return true;
     },
     async deleteById(id) {
@@ -48,12 +52,10 @@ export function createInMemoryRouteRepository(): RouteRepository {
       return routesById.get(id)?.shareToken ?? null;
     },
     async clearShareToken(id) {
-      updateMatching((route) => route.id === id, { shareToken: null });
+      revokeLinks((route) => route.id === id);
     },
     async clearShareTokensOfOwner(ownerId) {
-      updateMatching((route) => route.ownerId === ownerId && !route.isCurated, {
-        shareToken: null,
-      });
+      revokeLinks((route) => route.ownerId === ownerId && !route.isCurated);
     },
     hasReadableRouteWithCover: async (coverPath, readerId) =>
       filterRoutes((route) => route.coverPath === coverPath).some(

@@ -27,8 +27,7 @@ import {
 } from '../features/places/publishedPlaces.service.ts';
 import { createRouteService, type RouteService } from '../features/routes/routes.service.ts';
 import type { LegRouter } from '../features/routing/legRouter.ts';
-import type { TripRepository } from '../features/trips/trips.repository.ts';
-import type { CatalogRepositories } from './catalogRepositories.ts';
+import type { Repositories } from '../repositories.ts';
 
 /** The files that the catalog reads and writes beside the database. */
 export interface CatalogResources {
@@ -39,7 +38,7 @@ export interface CatalogResources {
 }
 
 interface ContentDependencies extends Omit<CatalogResources, 'tileSource'> {
-  repositories: CatalogRepositories & { trips: TripRepository };
+  repositories: Repositories;
   clock: Clock;
   publicBaseUrl: string;
 }
@@ -111,7 +110,7 @@ export function createContentServices({
 }
 
 async function findReferencedPaths(
-  { places, routes, trips }: ContentDependencies['repositories'],
+  { places, routes, trips }: Repositories,
   paths: string[],
 ): Promise<string[]> {
   const referencedPaths = new Set([

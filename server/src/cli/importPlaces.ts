@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { createPostgresCatalogRepositories } from '../catalog/catalogRepositories.ts';
 import { systemClock } from '../clock.ts';
 import { formatImportReport, importRows } from '../features/import/importReport.ts';
 import { parsePlaceFile } from '../features/import/placeFile.ts';
@@ -9,6 +8,7 @@ import { createPlaceImportService } from '../features/import/placeImport.service
 import { createMediaReferenceResolver } from '../features/media/mediaReferences.ts';
 import { placeCategorySchema } from '../features/places/places.schema.ts';
 import { languageSchema } from '../http/common.schema.ts';
+import { createPostgresRepositories } from '../repositories.ts';
 import { CommandError, explainFailure } from '../runCommand.ts';
 import { resolveCallerPath } from './resolveCallerPath.ts';
 import { runDatabaseCommand } from './runDatabaseCommand.ts';
@@ -51,10 +51,10 @@ await runDatabaseCommand(async (database) => {
   // Without `--` before it, npm takes --dry-run for itself and only sets this variable.
   const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
   const filePath = resolveCallerPath(positionals[0]);
-  const repositories = createPostgresCatalogRepositories(database);
+  const repositories = createPostgresRepositories(database);
   const service = createPlaceImportService({
     placeRepository: repositories.places,
-    media: createMediaReferenceResolver(repositories.media),
+    media: createMediaReferenceResolver(repositories.media, systemClock),
     clock: systemClock,
   });
 

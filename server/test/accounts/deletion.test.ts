@@ -6,6 +6,7 @@ import { DAY_MS } from '../../src/clock.ts';
 import {
   approvePlace,
   createRoute,
+  listIds,
   publishPlace,
   shareRoute,
   submitPlace,
@@ -78,6 +79,16 @@ describe('DELETE /me', () => {
     await server.guest.get(`/shared/${shareToken}`).expect(404);
   });
 
+  it('takes pending places out of the review queue', async () => {
+    const { user, curator, pendingPlace } = await createAccount();
+
+    await requestDeletion(user);
+
+    expect(listIds((await curator.get('/review/places')).body.items)).not.toContain(
+      pendingPlace.id,
+    );
+  });
+
   it('is reported at the next sign-in', async () => {
     const user = await server.createUser();
     await requestDeletion(user);
@@ -90,6 +101,16 @@ describe('DELETE /me', () => {
 });
 
 describe('deletion job', () => {
+  it('ends a share link that was created during the deletion request', async () => {
+    const { user, route } = await createAccount();
+    await requestDeletion(user);
+    const { shareToken } = await server.services.routes.shareRoute(route.id, user.profile);
+
+    await server.runMaintenance();
+
+    await server.guest.get(`/shared/${shareToken}`).expect(404);
+  });
+
   it('waits 14 days', async () => {
     const { user, trip } = await createAccount();
     await requestDeletion(user, 13);

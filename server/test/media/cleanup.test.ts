@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, rename } from 'node:fs/promises';
 import { parse } from 'node:path';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
 import {
   approvePlace,
@@ -9,8 +8,9 @@ import {
   publishPlaces,
   submitPlace,
 } from '../support/catalogFixtures.ts';
-import { createPhoto, createTrack, TRACK_POINT, uploadFile } from '../support/mediaFixtures.ts';
+import { createPhoto, createTrack, postFile, uploadFile } from '../support/mediaFixtures.ts';
 import { useTestServer } from '../support/testServer.ts';
+import { saveTrip } from '../support/tripFixtures.ts';
 
 const server = useTestServer();
 let user, photoPath;
@@ -60,13 +60,21 @@ describe('maintenance', () => {
   });
 
   it("keeps a trip's track", async () => {
+    const { trackPath } = await saveTrip(user);
+
+    await runMaintenanceAfter(31);
+
+    expect(await countFiles(trackPath)).toBe(1);
+  });
+
+  it('keeps an expired track whose trip arrives during the run', async () => {
     const trackPath = await uploadFile(user, createTrack());
-    const times = { startedAt: TRACK_POINT.t, endedAt: TRACK_POINT.t, durationS: 0 };
-    const trip = { id: randomUUID(), mode: 'bike', distanceM: 0, playedPlaceIds: [], trackPath };
-    await user
-      .post('/trips')
-      .send({ ...trip, ...times })
-      .expect(201);
+    vi.spyOn(server.repositories.trips, 'findReferencedTrackPaths').mockImplementationOnce(
+      async () => {
+        await saveTrip(user, { trackPath });
+        return [];
+      },
+    );
 
     await runMaintenanceAfter(31);
 
@@ -76,12 +84,8 @@ describe('maintenance', () => {
   it('deletes a photo that a place no longer references', async () => {
     const { id } = await submitPlace(user, { photoPath });
     await runMaintenanceAfter(31);
-    await (
-      await server.createCurator()
-    )
-      .patch(`/places/${id}`)
-      .send({ photoPath: null })
-      .expect(200);
+    const curator = await server.createCurator();
+    await curator.patch(`/places/${id}`).send({ photoPath: null }).expect(200);
 
     await runMaintenanceAfter(31);
 
@@ -101,6 +105,21 @@ describe('account erasure', () => {
     await eraseUser();
 
     expect(await countFiles(photoPath)).toBe(0);
+  });
+
+  it('deletes the partial file of an interrupted upload', async () => {
+    const { writeFile, getFilePath } = server.mediaStore;
+    const writeSpy = vi.spyOn(server.mediaStore, 'writeFile');
+    writeSpy.mockImplementationOnce(async (fileName, bytes) => {
+      await writeFile(fileName, bytes);
+      await rename(getFilePath(fileName), `${getFilePath(fileName)}.partial`);
+      throw new Error('Interrupted before the rename');
+    });
+    await postFile(user, createTrack()).expect(500);
+
+    await eraseUser();
+
+    expect(await countFiles(writeSpy.mock.lastCall[0])).toBe(0);
   });
 
   it("keeps a published place's photo without its uploader", async () => {

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import * as spoolFile from '../../src/features/media/spoolFile.ts';
 import { expectRefusal } from '../support/catalogFixtures.ts';
 import {
   createImage,
@@ -121,18 +122,29 @@ describe('track upload', () => {
     ['a version line and points', createTrack()],
     ['no version line', createTrack([TRACK_POINT, { ...TRACK_POINT, isAfterGap: true }])],
     ['no points', createTrack([{ formatVersion: 1 }])],
+    ['a point without ele', createTrack([{ ...TRACK_POINT, ele: undefined }])],
+    ['epoch milliseconds', createTrack([{ ...TRACK_POINT, t: Date.parse(TRACK_POINT.t) }])],
+    ['an array of points', Buffer.from(JSON.stringify([TRACK_POINT, TRACK_POINT], null, 2))],
+    ['a BOM and CRLF', Buffer.from(`\uFEFF${createTrack()}`.replaceAll('\n', '\r\n'))],
     ['no lines', Buffer.alloc(0)],
     ['a point cut off by a killed process', createTrack().subarray(0, -12)],
   ])('with %s is stored unchanged', async (_label, track) => {
     await user.get(`/media/${await uploadFile(user, track)}`).expect(200, track.toString());
   });
 
-  it('is refused with the number of an invalid line', async () => {
+  it('is refused with the number of an invalid entry', async () => {
     const track = createTrack([TRACK_POINT, { ...TRACK_POINT, lat: 91 }]);
 
     const { message } = await expectRefusal(postFile(user, track), 422, 'invalid_media');
 
-    expect(message).toContain('Line 2');
+    expect(message).toContain('Entry 2');
+  });
+
+  it.each([
+    ['an array element that is no point', [[TRACK_POINT, '<script>']]],
+    ['an entry above 1,000 characters', [{ ...TRACK_POINT, note: 'a'.repeat(1000) }]],
+  ])('is refused with %s', async (_label, lines) => {
+    await expectRefusal(postFile(user, createTrack(lines)), 422, 'invalid_media');
   });
 
   it('is refused in an unknown version', async () => {
@@ -173,6 +185,17 @@ describe('POST /media', () => {
       .send('--x\r\nbroken');
 
     await expectRefusal(request, 400, 'invalid_request');
+  });
+
+  it('answers a full disk with a status that clients retry', async () => {
+    const error = Object.assign(new Error('ENOSPC'), { code: 'ENOSPC', syscall: 'write' });
+    const fullFile = {
+      ...(await spoolFile.openSpoolFile()),
+      writeChunks: () => Promise.reject(error),
+    };
+    vi.spyOn(spoolFile, 'openSpoolFile').mockResolvedValueOnce(fullFile);
+
+    await expectRefusal(postFile(user, createWav()), 500, 'internal_error');
   });
 
   it('stores concurrent repeats of an id once', async () => {

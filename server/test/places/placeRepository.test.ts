@@ -179,6 +179,22 @@ describeRepositoryContract('PlaceRepository', (repositories) => {
     ).toEqual([second]);
   });
 
+  it("rejects only a creator's pending places", async () => {
+    const createdBy = (await insertProfile(repositories)).id;
+    const pendingPlace = await insertPlace({ status: 'pending', createdBy });
+    const otherPlaces = [
+      await insertPlace({ createdBy }),
+      await insertPlace({ status: 'pending' }),
+    ];
+    const changes = { rejectReason: 'Withdrawn', updatedAt: LATER };
+
+    await repositories.places.rejectPendingByCreator(createdBy, changes);
+
+    expect(await repositories.places.findByIds(listIds([pendingPlace, ...otherPlaces]))).toEqual(
+      expect.arrayContaining([{ ...pendingPlace, ...changes, status: 'rejected' }, ...otherPlaces]),
+    );
+  });
+
   it('keeps only the published places of an erased creator, anonymised', async () => {
     const createdBy = (await insertProfile(repositories)).id;
     const places = await Promise.all(

@@ -31,6 +31,10 @@ describe('POST /places', () => {
     expect(place).toMatchObject({ status: 'pending', createdBy: user.profile.id });
   });
 
+  it('accepts the null address of an empty suggestion', async () => {
+    expect((await submitPlace(user, { address: null })).address).toBe('');
+  });
+
   it('answers a repeat with the stored place', async () => {
     const place = await submitPlace(user);
 

@@ -69,6 +69,10 @@ describe('new route', () => {
     expect((await createRoute(owner, stops.slice(0, 2), fields)).distanceM).toBe(3 * 1112);
   });
 
+  it('has its legs routed when they are sent as an empty list', async () => {
+    expect((await createRoute(owner, stops, { legs: [] })).legs).toHaveLength(3);
+  });
+
   it('is refused with the wrong number of legs', async () => {
     await expectRefusal(postRoute(owner, stops, { legs: [null] }), 422, 'invalid_leg');
   });
@@ -132,5 +136,33 @@ describe('edit of a route with an imported and a routed leg', () => {
 
   it('removes an outer leg that is sent as null', async () => {
     expect((await editRoute({ startLeg: null })).startLeg).toBeNull();
+  });
+
+  describe('that sends the whole response back', () => {
+    it('keeps every leg when nothing has changed', async () => {
+      expect(await editRoute(route)).toEqual(route);
+    });
+
+    it('routes the legs of reordered stops', async () => {
+      await editRoute({ ...route, stopIds: listIds([stops[0], stops[2], stops[1]]) });
+
+      expect(listRoutedPairs()).toEqual([
+        [0, 2],
+        [2, 1],
+      ]);
+    });
+
+    it('drops the legs of a removed stop', async () => {
+      expect(await editRoute({ ...route, stopIds: route.stopIds.slice(1) })).toMatchObject({
+        startLeg: null,
+        legs: route.legs.slice(1),
+      });
+    });
+
+    it('routes the routed leg again in another mode', async () => {
+      await editRoute({ ...route, mode: 'walk' });
+
+      expect(listRoutedPairs()).toEqual([[1, 2]]);
+    });
   });
 });

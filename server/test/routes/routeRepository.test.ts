@@ -31,6 +31,7 @@ describeRepositoryContract('RouteRepository', (repositories) => {
       coverCredit: null,
       sourceRouteId: null,
       shareToken: null,
+      hasRevokedLink: false,
       createdAt: CREATED_AT,
       updatedAt: CREATED_AT,
       ...overrides,
@@ -72,7 +73,10 @@ describeRepositoryContract('RouteRepository', (repositories) => {
 
     await routes.updateRoute(route, CREATED_AT);
 
-    expect(await routes.findByShareToken(route.shareToken)).toBeNull();
+    expect(await routes.findById(route.id)).toMatchObject({
+      shareToken: null,
+      hasRevokedLink: true,
+    });
   });
 
   it('keeps the first share token', async () => {

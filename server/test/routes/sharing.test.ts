@@ -25,8 +25,8 @@ function revokeLink() {
   return owner.delete(`/routes/${route.id}/share`).expect(204);
 }
 
-function copyRoute() {
-  return createRoute(recipient, stops, { sourceRouteId: route.id, sourceShareToken: shareToken });
+function copyRoute(sourceShareToken) {
+  return createRoute(recipient, stops, { sourceRouteId: route.id, sourceShareToken });
 }
 
 describe('share link', () => {
@@ -83,7 +83,26 @@ describe('copy of a shared route', () => {
   it('takes nothing from the source after the link was revoked', async () => {
     await revokeLink();
 
+    expect((await copyRoute(shareToken)).legs).toMatchObject([{ source: 'straight' }]);
+  });
+
+  it('takes nothing by id from a source that was revoked and shared again', async () => {
+    await revokeLink();
+    await shareRoute(owner, route);
+
     expect((await copyRoute()).legs).toMatchObject([{ source: 'straight' }]);
+  });
+
+  it('keeps the geometry of a source that was shared again, given its new token', async () => {
+    await revokeLink();
+
+    expect((await copyRoute(await shareRoute(owner, route))).legs).toEqual(route.legs);
+  });
+
+  it("does not pass the source's id on through its own link", async () => {
+    const copyShareToken = await shareRoute(recipient, await copyRoute());
+
+    expect((await server.guest.get(`/shared/${copyShareToken}`)).body.sourceRouteId).toBeNull();
   });
 
   it("remains when the source's owner is erased", async () => {

@@ -12,7 +12,8 @@ type DeletionStep = (profileId: string) => Promise<void>;
 interface DeletionDependencies {
   profiles: ProfileRepository;
   sessions: SessionRepository;
-  revokeShareLinks: DeletionStep;
+  /** Ends the user's share links and takes their places out of the review queue. */
+  withdrawUserContent: DeletionStep;
   revokeAppleTokens: DeletionStep;
   /** Erases or anonymises everything that other features hold about the user. */
   eraseUserData: DeletionStep;
@@ -28,7 +29,7 @@ export interface DeletionService {
 
 export function createDeletionService(dependencies: DeletionDependencies): DeletionService {
   const { profiles, sessions, clock, logger } = dependencies;
-  const { revokeShareLinks, revokeAppleTokens, eraseUserData } = dependencies;
+  const { withdrawUserContent, revokeAppleTokens, eraseUserData } = dependencies;
 
   async function eraseAccount(profileId: string): Promise<void> {
     await eraseUserData(profileId);
@@ -48,7 +49,7 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
   return {
     async requestDeletion(profileId) {
       // Before the flag, which ends the session that a client needs to retry a failed request.
-      await revokeShareLinks(profileId);
+      await withdrawUserContent(profileId);
       await profiles.updateProfile(profileId, { deletionRequestedAt: getTimestamp(clock) });
       // Lets the operator repeat the request after restoring an older backup.
       logger.info({ profileId }, 'Account deletion requested');
@@ -58,6 +59,8 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
     async processDeletions() {
       const dueTimestamp = getTimestamp(clock, -ERASURE_DELAY_MS);
       for (const { id, deletionRequestedAt } of await profiles.listProfilesScheduledForDeletion()) {
+        // Again, for a request that was in progress when the account was flagged.
+        await attemptStep(withdrawUserContent, id);
         await attemptStep(revokeAppleTokens, id);
         if (deletionRequestedAt <= dueTimestamp) await attemptStep(eraseAccount, id);
       }

@@ -1,7 +1,7 @@
 import { getTimestamp, type Clock } from '../../clock.ts';
 import type { Page } from '../../http/common.schema.ts';
 import type { CreateResult } from '../../http/createResult.ts';
-import { readPageByCreation } from '../../http/creationOrder.ts';
+import { readPageByCreation } from '../../http/pagination.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { Profile } from '../accounts/accounts.schema.ts';
 import type { FeedbackRepository } from './feedback.repository.ts';

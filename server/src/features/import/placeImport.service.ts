@@ -1,3 +1,4 @@
+import { getTimestamp } from '../../clock.ts';
 import { getBoundingBoxAround } from '../../geo/coordinates.ts';
 import { ApiError } from '../../http/errors.ts';
 import { createPlaceRecord } from '../places/placeChanges.ts';
@@ -51,7 +52,7 @@ export function createPlaceImportService({
   ): Promise<{ outcome: ImportOutcome; place?: Place }> {
     if (index.hasId(request.id)) return { outcome: { status: 'existing' } };
     try {
-      const changedAt = clock.now().toISOString();
+      const changedAt = getTimestamp(clock);
       const place = await createPlaceRecord(request, { authorId: null, changedAt, media });
       const outcome = checkDuplicates(place, index);
       return outcome.status === 'imported'

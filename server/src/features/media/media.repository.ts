@@ -1,4 +1,5 @@
-import type { Database } from '../../database/database.ts';
+import { sql } from 'kysely';
+import { runLockedTransaction, type Database } from '../../database/database.ts';
 import type { MediaUpload } from './media.schema.ts';
 
 export interface MediaRecord extends MediaUpload {
@@ -11,8 +12,9 @@ export interface MediaRecord extends MediaUpload {
 }
 
 export interface MediaRepository {
-  /** Returns false if the id exists. */
-  insertRecord(record: MediaRecord): Promise<boolean>;
+  insertRecord(record: MediaRecord): Promise<void>;
+  /** Atomically gives the upload this id. Returns false if the id exists. */
+  assignId(path: string, id: string): Promise<boolean>;
   findById(id: string): Promise<MediaRecord | null>;
   findByPath(path: string): Promise<MediaRecord | null>;
   listPathsByOwner(ownerId: string, limit: number): Promise<string[]>;
@@ -22,6 +24,11 @@ export interface MediaRepository {
     paths: string[],
     changes: { ownerId: null } | { retainedUntil: string },
   ): Promise<void>;
+  /**
+   * Atomically removes the owner and the id of an upload that is still expired, after which no
+   * user can reference it. Returns false if its retention has been extended.
+   */
+  detachIfExpired(path: string, now: string): Promise<boolean>;
   deleteByPath(path: string): Promise<void>;
 }
 
@@ -30,13 +37,18 @@ export function createPostgresMediaRepository(database: Database): MediaReposito
   const selectPaths = database.selectFrom('media').select('path');
   return {
     async insertRecord(record) {
-      const result = await database
-        .insertInto('media')
-        .values(record)
-        .onConflict((conflict) => conflict.column('id').doNothing())
-        .executeTakeFirst();
-      return result.numInsertedOrUpdatedRows === 1n;
+      await database.insertInto('media').values(record).execute();
     },
+    assignId: (path, id) =>
+      runLockedTransaction(database, [`media:${id}`], async (transaction) => {
+        const result = await transaction
+          .updateTable('media')
+          .set({ id })
+          .where('path', '=', path)
+          .where(sql<boolean>`NOT EXISTS (SELECT FROM media WHERE id = ${id})`)
+          .executeTakeFirst();
+        return result.numUpdatedRows === 1n;
+      }),
     async findById(id) {
       return (await selectRecords.where('id', '=', id).executeTakeFirst()) ?? null;
     },
@@ -54,6 +66,15 @@ export function createPostgresMediaRepository(database: Database): MediaReposito
     async updateByPaths(paths, changes) {
       if (paths.length === 0) return;
       await database.updateTable('media').set(changes).where('path', 'in', paths).execute();
+    },
+    async detachIfExpired(path, now) {
+      const result = await database
+        .updateTable('media')
+        .set({ id: sql`gen_random_uuid()`, ownerId: null })
+        .where('path', '=', path)
+        .where('retainedUntil', '<=', now)
+        .executeTakeFirst();
+      return result.numUpdatedRows === 1n;
     },
     async deleteByPath(path) {
       await database.deleteFrom('media').where('path', '=', path).execute();

@@ -17,8 +17,9 @@ export const mediaOperations = defineOperations({
     path: '/media',
     summary: 'Upload a photo, an audio clip or a track',
     description:
-      'The content decides the kind. A track is JSON lines: an optional `{"formatVersion":1}`, ' +
-      'then one `{t, lat, lon, ele, acc, isAfterGap?}` per point, with `t` in ISO 8601.',
+      'The content decides the kind. A track is JSON lines or a JSON array: an optional ' +
+      '`{"formatVersion":1}`, then one `{t, lat, lon, ele?, acc, isAfterGap?}` per point, with ' +
+      '`t` in ISO 8601 or epoch milliseconds. It is stored as sent.',
     access: 'user',
     rateLimit: 'upload',
     multipartBody: z.object({

@@ -5,8 +5,8 @@ import { ApiError } from '../../http/errors.ts';
 import type { CreateResult } from '../../http/createResult.ts';
 import type { MediaRecord, MediaRepository } from './media.repository.ts';
 import type { MediaUpload } from './media.schema.ts';
-import { getRetentionEnd } from './mediaCleanup.service.ts';
 import { createMediaReferenceResolver, type MediaReferenceResolver } from './mediaReferences.ts';
+import { getRetentionEnd } from './mediaRetention.ts';
 import { deleteMediaFiles, getThumbnailFileName, type MediaStore } from './mediaStore.ts';
 import { processUpload } from './processUpload.ts';
 
@@ -15,7 +15,8 @@ interface UploadRequest {
   ownerId: string | null;
   /** Makes a retry return the first upload. */
   id?: string;
-  bytes: Buffer;
+  /** A function is called when processing starts, which keeps waiting uploads out of memory. */
+  bytes: Buffer | (() => Promise<Buffer>);
 }
 
 export interface MediaService extends MediaReferenceResolver {
@@ -28,7 +29,7 @@ interface MediaDependencies {
   clock: Clock;
 }
 
-/** Bounds the memory of decoded photos, and leaves threads free for file reads. */
+/** Bounds the memory of uploads and decoded photos, and leaves threads free for file reads. */
 const MAX_CONCURRENT_PROCESSING_COUNT = 2;
 
 export function createMediaService({
@@ -38,39 +39,44 @@ export function createMediaService({
 }: MediaDependencies): MediaService {
   const limitConcurrency = pLimit(MAX_CONCURRENT_PROCESSING_COUNT);
 
-  async function storeFiles(uploadedBytes: Buffer): Promise<MediaUpload> {
-    const processed = await limitConcurrency(() => processUpload(uploadedBytes));
+  /** Stores the upload under a random id, so that a retry cannot find it while it is incomplete. */
+  async function storeUpload({ ownerId, bytes }: UploadRequest): Promise<MediaUpload> {
+    const processed = await processUpload(typeof bytes === 'function' ? await bytes() : bytes);
     // Not the client's id, so that no request can name, and so overwrite, another's file.
     const path = `${randomUUID()}.${processed.extension}`;
+    const record = { path, kind: processed.kind, audioDurationS: processed.audioDurationS };
+
+    // The row comes first, so that cleanup and account erasure find the files after any failure.
+    const retainedUntil = getRetentionEnd(clock);
+    await mediaRepository.insertRecord({ ...record, id: randomUUID(), ownerId, retainedUntil });
     await mediaStore.writeFile(path, processed.bytes);
     if (processed.thumbnailBytes) {
       await mediaStore.writeFile(getThumbnailFileName(path), processed.thumbnailBytes);
     }
-    return { path, kind: processed.kind, audioDurationS: processed.audioDurationS };
+    return record;
   }
 
-  async function upload({
-    ownerId,
-    id = randomUUID(),
-    bytes,
-  }: UploadRequest): Promise<CreateResult<MediaUpload>> {
-    const retainedUntil = getRetentionEnd(clock);
-    const storedRecord = await mediaRepository.findById(id);
+  async function upload(request: UploadRequest): Promise<CreateResult<MediaUpload>> {
+    const { ownerId, id } = request;
+    const storedRecord = id ? await mediaRepository.findById(id) : null;
     if (storedRecord?.ownerId === ownerId) {
+      const retainedUntil = getRetentionEnd(clock);
       await mediaRepository.updateByPaths([storedRecord.path], { retainedUntil });
       return { record: toMediaUpload(storedRecord), isCreated: false };
     }
     if (storedRecord) throw new ApiError('id_conflict', `id=${id} belongs to another upload`);
 
-    // Files come first, so that a row never points at a missing file.
-    const record = await storeFiles(bytes);
-    const isCreated = await mediaRepository.insertRecord({ ...record, id, ownerId, retainedUntil });
-    if (isCreated) return { record, isCreated };
+    const record = await limitConcurrency(storeUpload, request);
+    if (!id || (await mediaRepository.assignId(record.path, id)))
+      return { record, isCreated: true };
+
+    // A concurrent request with the same id has finished first.
     await deleteMediaFiles(mediaStore, record.path);
-    return upload({ ownerId, id, bytes });
+    await mediaRepository.deleteByPath(record.path);
+    return upload(request);
   }
 
-  return { upload, ...createMediaReferenceResolver(mediaRepository) };
+  return { upload, ...createMediaReferenceResolver(mediaRepository, clock) };
 }
 
 function toMediaUpload({ path, kind, audioDurationS }: MediaRecord): MediaUpload {

@@ -1,5 +1,6 @@
-import { DAY_MS, type Clock } from '../../clock.ts';
+import { getTimestamp, type Clock } from '../../clock.ts';
 import type { MediaRepository } from './media.repository.ts';
+import { getRetentionEnd } from './mediaRetention.ts';
 import { deleteMediaFiles, type MediaStore } from './mediaStore.ts';
 
 export interface MediaCleanupService {
@@ -18,54 +19,53 @@ interface MediaCleanupDependencies {
   findReferencedPaths: (paths: string[]) => Promise<string[]>;
 }
 
-/** A phone may upload a file and stay offline for weeks before it sends the record. */
-const RETENTION_MS = 30 * DAY_MS;
 const BATCH_SIZE = 500;
-
-export function getRetentionEnd(clock: Clock): string {
-  return new Date(clock.now().getTime() + RETENTION_MS).toISOString();
-}
 
 export function createMediaCleanupService(
   dependencies: MediaCleanupDependencies,
 ): MediaCleanupService {
   const { mediaRepository, mediaStore, clock, findReferencedPaths } = dependencies;
 
-  /** Returns the paths that were kept. */
-  async function deleteUnreferenced(paths: string[]): Promise<string[]> {
-    const referencedPaths = await findReferencedPaths(paths);
-    for (const path of paths.filter((candidate) => !referencedPaths.includes(candidate))) {
-      // The row goes last, so that an interrupted run finds the files again.
-      await deleteMediaFiles(mediaStore, path);
-      await mediaRepository.deleteByPath(path);
-    }
-    return referencedPaths;
+  async function deleteUpload(path: string): Promise<void> {
+    // The row goes last, so that an interrupted run finds the files again.
+    await deleteMediaFiles(mediaStore, path);
+    await mediaRepository.deleteByPath(path);
   }
 
-  /** keptChanges must take an upload out of the results of listPaths. */
+  /** referencedChanges must take an upload out of the results of listPaths. */
   async function cleanUpInBatches(
     listPaths: () => Promise<string[]>,
-    keptChanges: Parameters<MediaRepository['updateByPaths']>[1],
+    referencedChanges: Parameters<MediaRepository['updateByPaths']>[1],
+    deleteUnreferenced: (path: string) => Promise<void>,
   ): Promise<void> {
     for (let paths = await listPaths(); paths.length > 0; paths = await listPaths()) {
-      await mediaRepository.updateByPaths(await deleteUnreferenced(paths), keptChanges);
+      const referencedPaths = await findReferencedPaths(paths);
+      await mediaRepository.updateByPaths(referencedPaths, referencedChanges);
+      for (const path of paths) {
+        if (!referencedPaths.includes(path)) await deleteUnreferenced(path);
+      }
     }
   }
 
   return {
     deleteUnreferencedUploads() {
-      const now = clock.now().toISOString();
-      return cleanUpInBatches(() => mediaRepository.listExpiredPaths(now, BATCH_SIZE), {
-        retainedUntil: getRetentionEnd(clock),
-      });
+      const now = getTimestamp(clock);
+      return cleanUpInBatches(
+        () => mediaRepository.listExpiredPaths(now, BATCH_SIZE),
+        { retainedUntil: getRetentionEnd(clock) },
+        async (path) => {
+          if (await mediaRepository.detachIfExpired(path, now)) await deleteUpload(path);
+        },
+      );
     },
     async deleteIfUnreferenced(path) {
-      await deleteUnreferenced([path]);
+      if ((await findReferencedPaths([path])).length === 0) await deleteUpload(path);
     },
-    eraseUploadsOfOwner(ownerId) {
-      return cleanUpInBatches(() => mediaRepository.listPathsByOwner(ownerId, BATCH_SIZE), {
-        ownerId: null,
-      });
-    },
+    eraseUploadsOfOwner: (ownerId) =>
+      cleanUpInBatches(
+        () => mediaRepository.listPathsByOwner(ownerId, BATCH_SIZE),
+        { ownerId: null },
+        deleteUpload,
+      ),
   };
 }

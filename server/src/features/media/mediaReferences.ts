@@ -1,6 +1,8 @@
+import type { Clock } from '../../clock.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { MediaRepository } from './media.repository.ts';
 import type { MediaUpload } from './media.schema.ts';
+import { getRetentionEnd } from './mediaRetention.ts';
 
 interface Referrer {
   ownerId: string | null;
@@ -17,9 +19,14 @@ export interface MediaReferenceResolver {
   ): Promise<MediaUpload>;
 }
 
-export function createMediaReferenceResolver(repository: MediaRepository): MediaReferenceResolver {
+export function createMediaReferenceResolver(
+  repository: MediaRepository,
+  clock: Clock,
+): MediaReferenceResolver {
   return {
     async resolveReference(path, kind, { ownerId, currentPaths = [] }) {
+      // Before the check, so that cleanup cannot delete the upload until the record is stored.
+      await repository.updateByPaths([path], { retainedUntil: getRetentionEnd(clock) });
       const record = await repository.findByPath(path);
       if (record?.kind === kind && (record.ownerId === ownerId || currentPaths.includes(path))) {
         return record;

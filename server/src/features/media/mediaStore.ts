@@ -5,11 +5,13 @@ import { dirname, resolve } from 'node:path';
 export interface MediaStore {
   /** Readers see the whole file or none. */
   writeFile(fileName: string, bytes: Uint8Array): Promise<void>;
-  /** Succeeds when the file is already gone. */
+  /** Also removes what an interrupted write left. Succeeds when the file is already gone. */
   deleteFile(fileName: string): Promise<void>;
   /** Returns the absolute path that the file is served from. */
   getFilePath(fileName: string): string;
 }
+
+const PARTIAL_FILE_SUFFIX = '.partial';
 
 export function createDiskMediaStore(mediaDirectory: string): MediaStore {
   // Names start with a random UUID, so two characters spread them over 256 subdirectories.
@@ -21,7 +23,7 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
     getFilePath,
     async writeFile(fileName, bytes) {
       const filePath = getFilePath(fileName);
-      const partialFilePath = `${filePath}.partial`;
+      const partialFilePath = filePath + PARTIAL_FILE_SUFFIX;
       await mkdir(dirname(filePath), { recursive: true });
       try {
         await writeFile(partialFilePath, bytes, { flush: true, mode: 0o640 });
@@ -31,7 +33,10 @@ export function createDiskMediaStore(mediaDirectory: string): MediaStore {
         throw error;
       }
     },
-    deleteFile: (fileName) => rm(getFilePath(fileName), { force: true }),
+    async deleteFile(fileName) {
+      await rm(getFilePath(fileName), { force: true });
+      await rm(getFilePath(fileName) + PARTIAL_FILE_SUFFIX, { force: true });
+    },
   };
 }
 

@@ -1,9 +1,10 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { parseBuffer } from 'music-metadata';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 import type { MediaUpload } from './media.schema.ts';
-import { validateTrackFile } from './trackFile.ts';
+import { hasTrackSignature, validateTrackFile } from './trackFile.ts';
 
 interface ProcessedUpload extends Omit<MediaUpload, 'path'> {
   extension: string;
@@ -30,14 +31,17 @@ const EXTENSION_BY_AUDIO_TYPE = new Map([
 sharp.cache(false);
 sharp.concurrency(1);
 
+/** A progressive JPEG or an interlaced PNG is decoded whole, at 3 bytes a pixel or more. */
+const runExclusively = pLimit(1);
+
 /** Decides an upload's kind from its content, validates it and returns the bytes to store. */
 export async function processUpload(bytes: Buffer): Promise<ProcessedUpload> {
-  if (bytes.length === 0 || bytes.toString('utf8', 0, 1) === '{') {
+  if (hasTrackSignature(bytes)) {
     await validateTrackFile(bytes);
     return { kind: 'track', extension: 'jsonl', bytes, audioDurationS: null };
   }
   const fileType = (await fileTypeFromBuffer(bytes).catch(throwUndecodable))?.ext ?? 'unknown';
-  if (PHOTO_TYPES.has(fileType)) return processPhoto(bytes);
+  if (PHOTO_TYPES.has(fileType)) return runExclusively(processPhoto, bytes);
   const extension = EXTENSION_BY_AUDIO_TYPE.get(fileType);
   if (extension) {
     return { kind: 'audio', extension, bytes, audioDurationS: await measureAudioDurationS(bytes) };
@@ -83,7 +87,7 @@ function encodeJpeg(bytes: Buffer, maxSidePx: number): Promise<Buffer> {
   return sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
+    .jpeg({ optimiseCoding: false }) // Optimising would buffer the whole image.
     .toBuffer();
 }
 

@@ -36,6 +36,10 @@ export interface PlaceRepository extends PublishedPlaceQueries {
   insertPlaces(places: Place[]): Promise<string[]>;
   /** Stores all but createdBy. Returns false if the stored updatedAt is not the expected one. */
   updatePlace(place: Place, expectedUpdatedAt: string): Promise<boolean>;
+  rejectPendingByCreator(
+    userId: string,
+    changes: Pick<Place, 'rejectReason' | 'updatedAt'>,
+  ): Promise<void>;
   /** Deletes a user's unpublished places and anonymises the published ones. */
   eraseCreator(userId: string): Promise<void>;
   findByIds(ids: string[]): Promise<Place[]>;

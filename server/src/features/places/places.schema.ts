@@ -17,6 +17,7 @@ import { defineOperations } from '../../http/operation.ts';
 
 const nameSchema = createTextSchema(2, 80);
 const descriptionSchema = createTextSchema(0, 2000);
+const addressSchema = createTextSchema(0, 200);
 const creditSchema = createTextSchema(0, 500).nullable();
 
 export const placeCategorySchema = z
@@ -80,7 +81,7 @@ const placeFieldsSchema = z.object({
   category: placeCategorySchema,
   lat: latitudeSchema,
   lon: longitudeSchema,
-  address: createTextSchema(0, 200).optional(),
+  address: addressSchema.optional(),
   description: descriptionSchema.optional(),
   language: languageSchema.optional(),
   translations: createTranslationsSchema(placeTranslationInputSchema).optional(),
@@ -91,7 +92,11 @@ const placeFieldsSchema = z.object({
 });
 
 export const createPlaceRequestSchema = placeFieldsSchema
-  .extend({ id: idSchema, isDuplicateConfirmed: z.boolean().optional() })
+  .extend({
+    id: idSchema,
+    address: addressSchema.nullish(),
+    isDuplicateConfirmed: z.boolean().optional(),
+  })
   .meta({ id: 'CreatePlaceRequest' });
 export type CreatePlaceRequest = z.infer<typeof createPlaceRequestSchema>;
 

@@ -1,9 +1,9 @@
-import type { Clock } from '../../clock.ts';
+import { getTimestamp, type Clock } from '../../clock.ts';
 import { getBoundingBoxAround } from '../../geo/coordinates.ts';
 import type { Page } from '../../http/common.schema.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { CreateResult } from '../../http/createResult.ts';
-import { readPageByCreation } from '../../http/creationOrder.ts';
+import { readPageByCreation } from '../../http/pagination.ts';
 import { getNextUpdatedAt } from '../../recordVersion.ts';
 import type { Profile } from '../accounts/accounts.schema.ts';
 import { applyPlaceChanges, createPlaceRecord, type PlaceChangeContext } from './placeChanges.ts';
@@ -33,6 +33,8 @@ export interface PlaceService {
   createPlace(request: CreatePlaceRequest, caller: Profile): Promise<CreateResult<Place>>;
   updatePlace(id: string, changes: UpdatePlaceRequest, curator: Profile): Promise<Place>;
   reviewPlace(id: string, review: ReviewPlaceRequest, curator: Profile): Promise<Place>;
+  /** Rejects a user's pending places, since one that is published would outlast their erasure. */
+  withdrawPendingPlaces(userId: string): Promise<void>;
 }
 
 export interface PlaceDependencies {
@@ -42,6 +44,7 @@ export interface PlaceDependencies {
 }
 
 const PAGE_SIZE = 100;
+const WITHDRAWAL_REASON = 'The account is scheduled for deletion';
 /** Wider than the contributor's warning, because pins of one large building can be far apart. */
 const REVIEW_DUPLICATE_RADIUS_M = 100;
 
@@ -90,7 +93,7 @@ export function createPlaceService({
     if (storedPlace?.createdBy === caller.id) return { record: storedPlace, isCreated: false };
     if (storedPlace) throw new ApiError('id_conflict', `id=${request.id} belongs to another place`);
 
-    const changedAt = clock.now().toISOString();
+    const changedAt = getTimestamp(clock);
     const place = await createPlaceRecord(request, { authorId: caller.id, changedAt, media });
     if (!request.isDuplicateConfirmed) await assertNoDuplicate(place, caller);
     switch (await placeRepository.insertPendingPlace(place, MAX_PENDING_PLACE_COUNT)) {
@@ -148,5 +151,10 @@ export function createPlaceService({
         rejectReason: status === 'rejected' ? rejectReason : null,
         updatedAt,
       })),
+    withdrawPendingPlaces: (userId) =>
+      placeRepository.rejectPendingByCreator(userId, {
+        rejectReason: WITHDRAWAL_REASON,
+        updatedAt: getTimestamp(clock),
+      }),
   };
 }

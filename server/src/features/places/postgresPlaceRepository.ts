@@ -23,6 +23,15 @@ export function createPostgresPlaceRepository(database: Database): PlaceReposito
         .executeTakeFirst();
       return result.numUpdatedRows === 1n;
     },
+    async rejectPendingByCreator(userId, changes) {
+      await database
+        .updateTable('places')
+        .set({ ...changes, status: 'rejected' })
+        .where('createdBy', '=', userId)
+        .where('status', '=', 'pending')
+        .execute();
+    },
+
     async eraseCreator(userId) {
       await database
         .deleteFrom('places')

@@ -15,19 +15,20 @@ const NEARBY_SCAN_LIMIT = 3000;
 const isPublished = sql<SqlBool>`status = 'published'`;
 
 export function createPostgresPublishedPlaceQueries(database: Database): PublishedPlaceQueries {
+  // Compiled once, because every request for places runs it, also when the page is cached.
+  const versionQuery = database.selectFrom('catalogVersion').select('version').compile();
+
   return {
     async getCatalogVersion() {
-      const row = await database
-        .selectFrom('catalogVersion')
-        .select('version')
-        .executeTakeFirstOrThrow();
+      const [row] = (await database.executeQuery(versionQuery)).rows;
+      if (!row) throw new Error('catalog_version has no row');
       return row.version;
     },
     listPublished({ west, south, east, north }, after, limit) {
       let query = selectPlaces(database)
         .where(isPublished)
-        .where((eb) => eb.between('lat', Math.max(south, after?.lat ?? south), north))
-        .where((eb) => eb.between('lon', west, east));
+        .where((builder) => builder.between('lat', Math.max(south, after?.lat ?? south), north))
+        .where((builder) => builder.between('lon', west, east));
       if (after)
         query = query.where(
           sql<SqlBool>`(lat, lon, id) > (${after.lat}, ${after.lon}, ${after.id})`,
@@ -56,8 +57,8 @@ function listClusters(
       sql<PlaceCluster['bbox']>`ARRAY[min(west), min(south), max(east), max(north)]`.as('bbox'),
     ])
     .where('zoom', '=', storedZoom)
-    .where((eb) => eb.between('x', cells.minX * scale, (cells.maxX + 1) * scale - 1))
-    .where((eb) => eb.between('y', cells.minY * scale, (cells.maxY + 1) * scale - 1))
+    .where((builder) => builder.between('x', cells.minX * scale, (cells.maxX + 1) * scale - 1))
+    .where((builder) => builder.between('y', cells.minY * scale, (cells.maxY + 1) * scale - 1))
     .where('category', 'in', categories)
     .where('placeCount', '>', 0)
     .groupBy([sql`x / ${scale}`, sql`y / ${scale}`])

@@ -6,6 +6,7 @@ import type { RouteRecord, RouteRepository } from './routes.repository.ts';
 export function createPostgresRouteRepository(database: Database): RouteRepository {
   const selectRoutes = database.selectFrom('routes').selectAll();
   const updateRoutes = database.updateTable('routes');
+  const revokeLinks = updateRoutes.set({ shareToken: null, hasRevokedLink: true });
   return {
     insertRoute: (route) =>
       runLockedTransaction(database, [`route:${route.id}`], (transaction) =>
@@ -13,7 +14,7 @@ export function createPostgresRouteRepository(database: Database): RouteReposito
       ),
     async updateRoute(route, expectedUpdatedAt) {
       const result = await updateRoutes
-        .set({ ...toRouteRow(route), shareToken: undefined })
+        .set({ ...toRouteRow(route), shareToken: undefined, hasRevokedLink: undefined })
         .where('id', '=', route.id)
         .where('updatedAt', '=', expectedUpdatedAt)
         .executeTakeFirst();
@@ -53,14 +54,10 @@ export function createPostgresRouteRepository(database: Database): RouteReposito
       return row?.shareToken ?? null;
     },
     async clearShareToken(id) {
-      await updateRoutes.set({ shareToken: null }).where('id', '=', id).execute();
+      await revokeLinks.where('id', '=', id).execute();
     },
     async clearShareTokensOfOwner(ownerId) {
-      await updateRoutes
-        .set({ shareToken: null })
-        .where('ownerId', '=', ownerId)
-        .where('isCurated', '=', false)
-        .execute();
+      await revokeLinks.where('ownerId', '=', ownerId).where('isCurated', '=', false).execute();
     },
     async hasReadableRouteWithCover(coverPath, readerId) {
       const row = await database

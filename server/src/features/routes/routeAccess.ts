@@ -1,8 +1,6 @@
 import { ApiError } from '../../http/errors.ts';
 import type { Profile } from '../accounts/accounts.schema.ts';
 import type { RouteRecord, RouteRepository } from './routes.repository.ts';
-import type { Route } from './routes.schema.ts';
-import { listStops, type PlacesById } from './routeStops.ts';
 
 export function isRouteVisibleTo(route: RouteRecord, caller: Profile | null): boolean {
   return route.isCurated || route.ownerId === caller?.id;
@@ -23,35 +21,4 @@ export function assertMayCurate({ isCurated }: { isCurated?: boolean }, caller: 
   if (isCurated && caller.role !== 'curator') {
     throw new ApiError('forbidden', 'Writing a route with isCurated=true requires role=curator');
   }
-}
-
-/** Returns the response for a caller who may see the route. A share link has caller=null. */
-export function presentRoute(
-  route: RouteRecord,
-  placesById: PlacesById,
-  caller: Profile | null,
-): Route {
-  const { startLeg, legs, endLeg, isCurated } = route;
-  const isEditor = isCurated ? caller?.role === 'curator' : route.ownerId === caller?.id;
-  return {
-    id: route.id,
-    ownerId: isEditor && !isCurated ? route.ownerId : null,
-    isCurated,
-    name: route.name,
-    description: route.description,
-    language: route.language,
-    translations: route.translations,
-    mode: route.mode,
-    stopIds: route.stopIds,
-    stops: listStops(route, placesById),
-    legs,
-    startLeg,
-    endLeg,
-    distanceM: [startLeg, ...legs, endLeg].reduce((sum, leg) => sum + (leg?.distanceM ?? 0), 0),
-    coverPath: route.coverPath,
-    coverCredit: route.coverCredit,
-    sourceRouteId: route.sourceRouteId,
-    shareToken: isEditor ? route.shareToken : null,
-    updatedAt: route.updatedAt,
-  };
 }

@@ -1,5 +1,6 @@
 import type { MediaReferenceResolver } from '../media/mediaReferences.ts';
 import type { LegRouter } from '../routing/legRouter.ts';
+import { omitEchoedLegs } from './echoedLegs.ts';
 import { measureSuppliedLeg, resolveLegs } from './routeLegs.ts';
 import type { RouteContent } from './routes.repository.ts';
 import type { RouteFields, RouteLeg, RouteLegInput } from './routes.schema.ts';
@@ -25,7 +26,8 @@ export async function resolveRouteContent(
   draft: RouteDraft,
   { findPlacesByIds, media, legRouter }: RouteContentDependencies,
 ): Promise<RouteContent> {
-  const { fields, baseRoute } = draft;
+  const { baseRoute } = draft;
+  const fields = baseRoute ? omitEchoedLegs(draft.fields, baseRoute) : draft.fields;
   const { mode, stopIds } = fields;
   assertStopCount(stopIds);
   const stops = resolveStops(stopIds, baseRoute, await findPlacesByIds(stopIds));

@@ -19,7 +19,7 @@ const MAX_LEG_DISTANCE_M = 5_000_000;
 export async function resolveLegs(plan: LegPlan, legRouter: LegRouter | null): Promise<RouteLeg[]> {
   const { mode, stops, legInputs } = plan;
   const legCount = stops.length - 1;
-  if (legInputs && legInputs.length !== legCount) {
+  if (legInputs?.length && legInputs.length !== legCount) {
     throw new ApiError('invalid_leg', `Expected ${legCount} legs, got ${legInputs.length}`);
   }
   const legs: RouteLeg[] = [];

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Clock } from '../../clock.ts';
+import { getTimestamp, type Clock } from '../../clock.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { CreateResult } from '../../http/createResult.ts';
 import { getNextUpdatedAt } from '../../recordVersion.ts';
@@ -33,7 +33,7 @@ export async function saveNewRoute(
     { fields: request, baseRoute, authorId: ownerId },
     dependencies,
   );
-  const createdAt = clock.now().toISOString();
+  const createdAt = getTimestamp(clock);
   const record = {
     ...content,
     id,
@@ -41,6 +41,7 @@ export async function saveNewRoute(
     isCurated,
     sourceRouteId,
     shareToken: null,
+    hasRevokedLink: false,
     createdAt,
     updatedAt: createdAt,
   };
@@ -90,8 +91,12 @@ async function findSourceRoute(
 ): Promise<RouteRecord | null> {
   const route = sourceRouteId ? await routeRepository.findById(sourceRouteId) : null;
   if (!route) return null;
-  const hasShareLink = route.shareToken !== null && route.shareToken === sourceShareToken;
-  return hasShareLink || isRouteVisibleTo(route, author) ? route : null;
+  return hasShareLink(route, sourceShareToken) || isRouteVisibleTo(route, author) ? route : null;
+}
+
+/** Others learn a route's id only from its link, so the id is proof until a link is revoked. */
+function hasShareLink(route: RouteRecord, shareToken: string | null | undefined): boolean {
+  return route.shareToken !== null && (route.shareToken === shareToken || !route.hasRevokedLink);
 }
 
 async function assertNotDeleted(id: string, routeRepository: RouteRepository): Promise<void> {

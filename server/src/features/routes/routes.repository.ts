@@ -24,6 +24,8 @@ export interface RouteRecord extends RouteContent {
   isCurated: boolean;
   sourceRouteId: string | null;
   shareToken: string | null;
+  /** Whether an earlier share link was revoked, or the route withdrawn from the curated ones. */
+  hasRevokedLink: boolean;
   createdAt: string;
   updatedAt: string;
 }
@@ -31,7 +33,7 @@ export interface RouteRecord extends RouteContent {
 export interface RouteRepository {
   /** Returns false if a route with this id exists or was deleted. */
   insertRoute(route: RouteRecord): Promise<boolean>;
-  /** Stores all but shareToken. Returns false if the stored updatedAt is not the expected one. */
+  /** Keeps shareToken and hasRevokedLink. Returns false unless updatedAt is expectedUpdatedAt. */
   updateRoute(route: RouteRecord, expectedUpdatedAt: string): Promise<boolean>;
   /** Deletes the route and remembers its id. */
   deleteById(id: string): Promise<void>;
@@ -48,6 +50,7 @@ export interface RouteRepository {
   ): Promise<RouteRecord[]>;
   /** Returns the route's token, storing newToken if it has none; null if the route is gone. */
   ensureShareToken(id: string, newToken: string): Promise<string | null>;
+  /** Also sets hasRevokedLink. */
   clearShareToken(id: string): Promise<void>;
   /** Leaves curated routes shared. */
   clearShareTokensOfOwner(ownerId: string): Promise<void>;

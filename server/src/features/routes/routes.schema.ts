@@ -72,7 +72,8 @@ const routeLegInputSchema = z
   .object({ polyline: polylineSchema, source: legSourceSchema.optional() })
   .meta({
     id: 'RouteLegInput',
-    description: '`source` defaults to imported. A leg from a response may be sent back as is.',
+    description:
+      '`source` defaults to imported. A leg sent back from a response counts as omitted.',
   });
 export type RouteLegInput = z.infer<typeof routeLegInputSchema>;
 
@@ -103,7 +104,9 @@ const createRouteRequestSchema = routeFieldsSchema
   .extend({
     id: idSchema,
     sourceRouteId: idSchema.nullish().describe('The route that this one copies.'),
-    sourceShareToken: tokenSchema.nullish().describe('The share token of that route.'),
+    sourceShareToken: tokenSchema
+      .nullish()
+      .describe('The share token of that route. Needed only if it had an earlier, revoked link.'),
   })
   .meta({ id: 'CreateRouteRequest' });
 export type CreateRouteRequest = z.infer<typeof createRouteRequestSchema>;

@@ -1,10 +1,11 @@
 import type { Page } from '../../http/common.schema.ts';
 import { ApiError } from '../../http/errors.ts';
 import type { CreateResult } from '../../http/createResult.ts';
-import { readPageByCreation } from '../../http/creationOrder.ts';
+import { readPageByCreation } from '../../http/pagination.ts';
 import { createToken } from '../../tokens.ts';
 import type { Profile } from '../accounts/accounts.schema.ts';
-import { assertMayCurate, getVisibleRoute, presentRoute } from './routeAccess.ts';
+import { presentRoute } from './presentRoute.ts';
+import { assertMayCurate, getVisibleRoute } from './routeAccess.ts';
 import type { RouteRecord } from './routes.repository.ts';
 import type { CreateRouteRequest, Route, UpdateRouteRequest } from './routes.schema.ts';
 import { saveNewRoute, saveRouteEdit, type RouteDependencies } from './routeWrites.ts';

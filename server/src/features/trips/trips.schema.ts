@@ -15,6 +15,14 @@ import { defineOperations } from '../../http/operation.ts';
 /** A trip is a log, so its place ids are stored as sent and never looked up. */
 const loggedPlaceIdSchema = createTextSchema(1, 64);
 
+const MAX_INT32 = 2 ** 31 - 1;
+const roundedTotalSchema = z
+  .number()
+  .min(0)
+  .max(MAX_INT32)
+  .overwrite(Math.round)
+  .describe('Rounded to an integer.');
+
 const playbackLogEntrySchema = z
   .object({
     placeId: loggedPlaceIdSchema,
@@ -40,8 +48,8 @@ const createTripRequestSchema = z
     mode: travelModeSchema,
     startedAt: timestampSchema,
     endedAt: timestampSchema,
-    distanceM: z.int32().nonnegative(),
-    durationS: z.int32().nonnegative(),
+    distanceM: roundedTotalSchema,
+    durationS: roundedTotalSchema,
     playedPlaceIds: z.array(loggedPlaceIdSchema),
     trackPath: mediaPathSchema,
     previewPolylines: z.array(polylineSchema).default([]),

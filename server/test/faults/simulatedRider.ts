@@ -49,7 +49,7 @@ export function createRider({ index, session, serverUrls, httpsAgent, onAcknowle
     const feedback = await readAcknowledgement(
       postRecord('/feedback', { id: randomUUID(), text: 'Text' }),
     );
-    return { track, trip, feedback };
+    return { track, uploadId, trip, feedback };
   }
 
   function submitPlaces(placeCount) {

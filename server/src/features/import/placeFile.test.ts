@@ -82,11 +82,11 @@ describe('CSV', () => {
     ]);
   });
 
-  it('keeps any cell text that a spreadsheet can write', () => {
+  it('keeps any cell text that a spreadsheet can write', async () => {
     const descriptions = fc.string({ unit: fc.constantFrom(...'ał ,;|\t\n"') });
     const options = fc.record({ delimiter: fc.constantFrom(',', ';', '\t'), quotes: fc.boolean() });
 
-    fc.assert(
+    await fc.assert(
       fc.property(descriptions, options, (description, csvOptions) => {
         const row = { description, name: 'Żuraw', category: 'city', lat: '54,3', lon: '18,6' };
 
@@ -129,7 +129,7 @@ describe('GeoJSON', () => {
     expect(() => parseText(`// Gdańsk\n${createGeoJson({})}`)).toThrow('not valid JSON');
   });
 
-  it('never loses a valid feature to a corrupt one', () => {
+  it('never loses a valid feature to a corrupt one', async () => {
     const properties = fc.dictionary(
       fc.constantFrom('name', 'category', 'name_en', 'id', 'language'),
       fc.jsonValue(),
@@ -139,7 +139,7 @@ describe('GeoJSON', () => {
       { requiredKeys: [] },
     );
 
-    fc.assert(
+    await fc.assert(
       fc.property(corruptFeatures, (feature) => {
         expect(parseRequests(createGeoJson(feature, {}))).toContainEqual(
           parseRequests(CLEAN_CSV)[0],

@@ -39,6 +39,21 @@ async function measureDistanceToRoadM(position) {
   return Math.min(...lines.map((line) => measureDistanceToLineM(position, line)));
 }
 
+/** Ray casting with the even-odd rule, which also accounts for the polygon's holes. */
+async function isInOcean({ lat, lon }) {
+  const features = await readFeatures('water', { lat, lon }, 12);
+  const crossedEdges = features
+    .filter(({ properties }) => properties.kind === 'ocean')
+    .flatMap(({ geometry }) => geometry.coordinates.flat(geometry.type === 'Polygon' ? 0 : 1))
+    .flatMap((ring) => ring.slice(1).map((end, index) => [ring[index], end]))
+    .filter(
+      ([[startLon, startLat], [endLon, endLat]]) =>
+        startLat > lat !== endLat > lat &&
+        lon < startLon + ((endLon - startLon) * (lat - startLat)) / (endLat - startLat),
+    );
+  return crossedEdges.length % 2 === 1;
+}
+
 describe('fallback tile source', () => {
   it('says that the map is simplified', () => {
     expect(tileSource.attribution).toContain('Simplified map');
@@ -52,6 +67,13 @@ describe('fallback tile source', () => {
 
     expect(ocean.geometry.type).toBe('Polygon');
     expect(ocean.geometry.coordinates).toHaveLength(expectedRingCount);
+  });
+
+  it('has no starter place in the ocean', async () => {
+    expect(await isInOcean(BALTIC_SEA)).toBe(true);
+    for (const place of readStarterCatalog().places) {
+      expect(await isInOcean(place), place.slug).toBe(false);
+    }
   });
 
   it('omits a feature below its min_zoom', async () => {

@@ -18,6 +18,17 @@ const WORLD_RING: Position[] = [
   [-180, MERCATOR_MAX_LAT],
   [-180, -MERCATOR_MAX_LAT],
 ];
+/** Natural Earth's coast passes south of Kołobrzeg's harbor. Ordered west to east, like its ring. */
+const KOLOBRZEG_COAST: Position[] = [
+  [15.468, 54.165],
+  [15.52, 54.177],
+  [15.546, 54.184],
+  [15.552, 54.188],
+  [15.585, 54.189],
+  [15.625, 54.193],
+];
+/** Contains the one Natural Earth position that KOLOBRZEG_COAST replaces. */
+const KOLOBRZEG_REPLACED_BOUNDS = { west: 15.4, south: 54.1, east: 15.6, north: 54.2 };
 
 /** Returns land, seas, large lakes and national borders, by Protomaps layer name. */
 export async function readNaturalEarthLayers(): Promise<
@@ -32,6 +43,7 @@ export async function readNaturalEarthLayers(): Promise<
       geometry.type === 'MultiPolygon' ? geometry.coordinates : [],
     )
     .map(([outerRing = []]) => clampToAntimeridian(downsampleDistantPositions(outerRing)))
+    .map(refineKolobrzegCoast)
     .filter((ring) => ring.length > 3 && ring.every(([, lat = 0]) => lat > ANTARCTICA_MAX_LAT));
   const lakes = feature(europe, europe.objects.lakes).features;
   const borders = mesh(world, world.objects.countries, (first, second) => first !== second);
@@ -64,6 +76,12 @@ function createFeature(geometry: Geometry, properties: Feature['properties']): F
 function clampToAntimeridian(ring: Position[]): Position[] {
   const isCrossing = ring.some(([lon = 0]) => lon > 170) && ring.some(([lon = 0]) => lon < -170);
   return isCrossing ? ring.map(([lon = 0, lat = 0]) => [lon < -160 ? 180 : lon, lat]) : ring;
+}
+
+function refineKolobrzegCoast(ring: Position[]): Position[] {
+  return ring.flatMap(([lon = 0, lat = 0]) =>
+    isInBoundingBox({ lat, lon }, KOLOBRZEG_REPLACED_BOUNDS) ? KOLOBRZEG_COAST : [[lon, lat]],
+  );
 }
 
 /** Indexing the whole world at full resolution would delay the first tile by seconds. */

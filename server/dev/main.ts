@@ -51,6 +51,7 @@ await runCommand(async () => {
   await seedStarterCatalog({
     services,
     repositories: storage.repositories,
+    mediaDirectory: storage.mediaDirectory,
     sampleDataDirectory: config.SAMPLE_DATA_DIR,
   });
 

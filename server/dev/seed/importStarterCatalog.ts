@@ -7,6 +7,9 @@ import { createPostgresRepositories } from '../../src/repositories.ts';
 import { explainFailure } from '../../src/runCommand.ts';
 import { seedStarterCatalog } from './seedStarterCatalog.ts';
 
+/** The width of a high-density phone screen. */
+const RASTER_WIDTH_PX = 1170;
+
 const { MEDIA_DIR, PUBLIC_BASE_URL } = productionConfigSchema.shape;
 const configSchema = databaseConfigSchema.extend({ MEDIA_DIR, PUBLIC_BASE_URL });
 
@@ -21,7 +24,13 @@ await runDatabaseCommand(async (database) => {
     publicBaseUrl: config.PUBLIC_BASE_URL,
   });
   const { places, routes } = await explainFailure('Cannot import the starter catalog', () =>
-    seedStarterCatalog({ services, repositories, sampleDataDirectory: null }),
+    seedStarterCatalog({
+      services,
+      repositories,
+      mediaDirectory: config.MEDIA_DIR,
+      sampleDataDirectory: null,
+      rasterWidthPx: RASTER_WIDTH_PX,
+    }),
   );
   console.log(`Imported ${places.importedCount} places and ${routes.importedCount} routes`);
   for (const reason of [...places.skipReasons, ...routes.skipReasons]) {

@@ -1,15 +1,21 @@
 import type { ContentServices } from '../../src/catalog/catalogServices.ts';
+import { createDiskMediaStore } from '../../src/features/media/mediaStore.ts';
 import { ApiError } from '../../src/http/errors.ts';
 import type { Repositories } from '../../src/repositories.ts';
 import { readSamplePhotos } from './samplePhotos.ts';
 import { readStarterCatalog, type StarterPlace, type StarterRoute } from './starterCatalog.ts';
 import { preparePlaceRequest, prepareRouteRequest, type MediaContext } from './starterRequests.ts';
+import { createSvgImporter } from './svgImporter.ts';
 
 interface SeedOptions {
   services: ContentServices;
-  repositories: Pick<Repositories, 'places' | 'routes'>;
+  repositories: Pick<Repositories, 'media' | 'places' | 'routes'>;
+  /** The directory that `services.media` stores files in. */
+  mediaDirectory: string;
   /** Photos are attached from this directory if it exists. */
   sampleDataDirectory: string | null;
+  /** Width of the photos rasterized from illustrations and covers. */
+  rasterWidthPx?: number;
 }
 
 interface ImportSummary {
@@ -18,13 +24,21 @@ interface ImportSummary {
   skipReasons: string[];
 }
 
+/** Twice the SVG width. Rasterizing dominates the CPU time of seeding an empty database. */
+const DEFAULT_RASTER_WIDTH_PX = 780;
+
 /** Imports the places and routes that are not stored yet. Stored ones keep a curator's edits. */
 export async function seedStarterCatalog(
   options: SeedOptions,
 ): Promise<{ places: ImportSummary; routes: ImportSummary }> {
   const { places, routes } = readStarterCatalog();
   const samplePhotos = await readSamplePhotos(options.sampleDataDirectory);
-  const context = { ...options, media: options.services.media, samplePhotos };
+  const importSvg = createSvgImporter({
+    mediaStore: createDiskMediaStore(options.mediaDirectory),
+    mediaRepository: options.repositories.media,
+    widthPx: options.rasterWidthPx ?? DEFAULT_RASTER_WIDTH_PX,
+  });
+  const context = { ...options, media: options.services.media, samplePhotos, importSvg };
   return {
     places: await importMissingPlaces(places, context),
     routes: await importMissingRoutes(routes, context),

@@ -62,6 +62,14 @@ describe('seedStarterCatalog with sample photos', () => {
     );
   });
 
+  it('attaches an uncredited illustration to each other place', async () => {
+    const ids = places.filter((place) => !place.samplePhotoFileName).map((place) => place.id);
+
+    expect(await server.repositories.places.findByIds(ids)).toMatchObject(
+      ids.map(() => ({ photoPath: expect.any(String), photoCredit: null })),
+    );
+  });
+
   it('uses a credited photo as the cover of each route', async () => {
     const { body } = await server.guest.get('/routes').expect(200);
 

@@ -1,8 +1,14 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { measureDistanceM } from '../../src/geo/coordinates.ts';
-import { CLIP_DIRECTORY, getClipFilePath, readStarterCatalog } from './starterCatalog.ts';
+import {
+  CLIP_DIRECTORY,
+  getClipFilePath,
+  ILLUSTRATION_DIRECTORY,
+  readStarterCatalog,
+} from './starterCatalog.ts';
 
 const LANGUAGES = ['pl', 'en'];
 const TRIGGER_RADIUS_M = { walk: 40, bike: 80 };
@@ -12,6 +18,10 @@ const { places, routes } = readStarterCatalog();
 
 function listSlugs(entries) {
   return entries.map((entry) => entry.slug);
+}
+
+function listIllustrationFileNames(entries) {
+  return [...new Set(entries.map((entry) => entry.illustrationFileName))];
 }
 
 describe('starter places', () => {
@@ -83,6 +93,26 @@ describe('starter routes', () => {
 
       expect(listSlugs(distantStops)).toEqual([]);
     });
+  });
+});
+
+describe('starter illustrations', () => {
+  const fileNames = readdirSync(ILLUSTRATION_DIRECTORY).filter((name) => name.endsWith('.svg'));
+
+  it('are exactly the files that the places name', () => {
+    expect(fileNames.toSorted()).toEqual(listIllustrationFileNames(places).toSorted());
+  });
+
+  it('measure 390 by 260', async () => {
+    for (const fileName of fileNames) {
+      const metadata = await sharp(join(ILLUSTRATION_DIRECTORY, fileName)).metadata();
+
+      expect(metadata, fileName).toMatchObject({ width: 390, height: 260 });
+    }
+  });
+
+  it.each(routes)('do not repeat along $slug', ({ stops }) => {
+    expect(listIllustrationFileNames(stops)).toHaveLength(stops.length);
   });
 });
 

@@ -15,6 +15,8 @@ const entrySchema = z.strictObject({
 
 const starterPlaceSchema = entrySchema.extend({
   wikidataId: z.string().nullable(),
+  /** File in ILLUSTRATION_DIRECTORY. Several places may share one. */
+  illustrationFileName: z.string(),
   category: z.enum(['monument', 'nature', 'city', 'other']),
   voivodeship: z.string(),
   lat: z.number(),
@@ -35,6 +37,7 @@ export type StarterPlace = z.output<typeof starterPlaceSchema>;
 export type StarterRoute = z.output<typeof starterRouteSchema> & { stops: StarterPlace[] };
 
 export const CLIP_DIRECTORY = join(import.meta.dirname, 'clips');
+export const ILLUSTRATION_DIRECTORY = join(import.meta.dirname, 'illustrations');
 
 export function readStarterCatalog(): { places: StarterPlace[]; routes: StarterRoute[] } {
   const places = readJsonDirectory('places', z.array(starterPlaceSchema)).flat();
@@ -51,6 +54,10 @@ export function readStarterCatalog(): { places: StarterPlace[]; routes: StarterR
 
 export function getClipFilePath(place: StarterPlace, language: 'pl' | 'en'): string {
   return join(CLIP_DIRECTORY, `${place.slug}.${language}.m4a`);
+}
+
+export function getIllustrationFilePath(place: StarterPlace): string {
+  return join(ILLUSTRATION_DIRECTORY, place.illustrationFileName);
 }
 
 export function getCoverFilePath(route: StarterRoute): string {

@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import type { MediaService } from '../../src/features/media/media.service.ts';
 import {
   createPlaceRequestSchema,
@@ -12,22 +11,22 @@ import type { SamplePhoto } from './samplePhotos.ts';
 import {
   getClipFilePath,
   getCoverFilePath,
+  getIllustrationFilePath,
   type StarterPlace,
   type StarterRoute,
 } from './starterCatalog.ts';
+import type { SvgImporter } from './svgImporter.ts';
 
 export interface MediaContext {
   media: MediaService;
   samplePhotos: Map<string, SamplePhoto>;
+  importSvg: SvgImporter;
 }
 
-/** Three pixels per SVG unit, the pixel ratio of a high-density phone screen. */
-const COVER_DENSITY_DPI = 3 * 72;
-
-/** Uploads the place's clips and photo, and returns the request that references them. */
+/** Uploads the place's clips and its photo or else its illustration, and returns its request. */
 export async function preparePlaceRequest(
   place: StarterPlace,
-  { media, samplePhotos }: MediaContext,
+  { media, samplePhotos, importSvg }: MediaContext,
 ): Promise<CreatePlaceRequest> {
   const { id, category, lat, lon, address } = place;
   const photo = samplePhotos.get(place.samplePhotoFileName ?? '');
@@ -43,7 +42,9 @@ export async function preparePlaceRequest(
     translations: {
       en: { ...place.en, audioPath: await uploadFileIfExists(media, getClipFilePath(place, 'en')) },
     },
-    photoPath: photo && (await uploadBytes(media, await readFile(photo.filePath))),
+    photoPath: photo
+      ? await uploadFile(media, photo.filePath)
+      : await importSvg(getIllustrationFilePath(place)),
     photoCredit: photo?.credit,
   } satisfies CreatePlaceRequest);
 }
@@ -51,12 +52,9 @@ export async function preparePlaceRequest(
 /** Uploads the route's photo or else its illustration, and returns the request that references it. */
 export async function prepareRouteRequest(
   route: StarterRoute,
-  { media, samplePhotos }: MediaContext,
+  { media, samplePhotos, importSvg }: MediaContext,
 ): Promise<CreateRouteRequest> {
   const photo = samplePhotos.get(route.samplePhotoFileName ?? '');
-  const coverBytes = photo
-    ? await readFile(photo.filePath)
-    : await sharp(getCoverFilePath(route), { density: COVER_DENSITY_DPI }).png().toBuffer();
   return {
     id: route.id,
     mode: route.mode,
@@ -65,15 +63,18 @@ export async function prepareRouteRequest(
     translations: { en: route.en },
     stopIds: route.stops.map(({ id }) => id),
     legs: route.legs.map((leg) => ({ polyline: encodePolyline(leg), source: 'imported' })),
-    coverPath: await uploadBytes(media, coverBytes),
+    coverPath: photo
+      ? await uploadFile(media, photo.filePath)
+      : await importSvg(getCoverFilePath(route)),
     coverCredit: photo?.credit,
   };
 }
 
 async function uploadFileIfExists(media: MediaService, filePath: string): Promise<string | null> {
-  return existsSync(filePath) ? uploadBytes(media, await readFile(filePath)) : null;
+  return existsSync(filePath) ? uploadFile(media, filePath) : null;
 }
 
-async function uploadBytes(media: MediaService, bytes: Buffer): Promise<string> {
+async function uploadFile(media: MediaService, filePath: string): Promise<string> {
+  const bytes = await readFile(filePath);
   return (await media.upload({ ownerId: null, bytes })).record.path;
 }

@@ -97,6 +97,20 @@ module.exports = defineConfig([
     },
   },
   { rules: { 'max-lines': ['error', 300] } },
+  {
+    files: TEST_FILES,
+    rules: {
+      // Tests are not type-checked, so no-floating-promises does not cover them.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'fc.assert returns a promise. Without await, the test asserts nothing.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { createOpenApiDocument } from '../openApiDocument.ts';
 
-await writeFile(
-  new URL('../../openapi.json', import.meta.url),
-  `${JSON.stringify(createOpenApiDocument(), null, 2)}\n`,
-);
+const outputPath = process.argv[2] ?? new URL('../../openapi.json', import.meta.url);
+
+await writeFile(outputPath, `${JSON.stringify(createOpenApiDocument(), null, 2)}\n`);

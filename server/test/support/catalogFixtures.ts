@@ -70,15 +70,13 @@ export function publishPlaces(curator, placeCount) {
 }
 
 export function postRoute(client, stops, overrides = {}) {
-  return client
-    .post('/routes')
-    .send({
-      id: randomUUID(),
-      name: 'Wzdłuż Wisły',
-      mode: 'bike',
-      stopIds: listIds(stops),
-      ...overrides,
-    });
+  return client.post('/routes').send({
+    id: randomUUID(),
+    name: 'Wzdłuż Wisły',
+    mode: 'bike',
+    stopIds: listIds(stops),
+    ...overrides,
+  });
 }
 
 export async function createRoute(client, stops, overrides = {}) {

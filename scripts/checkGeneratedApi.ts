@@ -1,44 +1,23 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { createClient } from '@hey-api/openapi-ts';
-import configPromise from '../openapi-ts.config';
+import { basename, join } from 'node:path';
 
-const OPENAPI_FILE_NAME = 'openapi.json';
+const GENERATED_PATHS = [
+  'server/openapi.json',
+  'src/shared/api/generated/types.gen.ts',
+  'src/shared/api/generated/zod.gen.ts',
+];
 
-function getCommittedPath(fileName: string): string {
-  return join(fileName === OPENAPI_FILE_NAME ? 'server' : 'src/shared/api/generated', fileName);
-}
+const outputDirectory = mkdtempSync(join(tmpdir(), 'podrodze-api-'));
+execFileSync('npx', ['openapi-ts', '--output', outputDirectory]);
+execFileSync('node', ['server/src/cli/generateOpenApi.ts', join(outputDirectory, 'openapi.json')]);
+const stalePaths = GENERATED_PATHS.filter(
+  (path) => !readFileSync(path).equals(readFileSync(join(outputDirectory, basename(path)))),
+);
+rmSync(outputDirectory, { recursive: true });
 
-async function findStalePaths(outputDirectory: string): Promise<string[]> {
-  await createClient({
-    ...(await configPromise),
-    output: { path: outputDirectory, entryFile: false },
-    logs: { level: 'silent', file: false },
-  });
-  execFileSync(process.execPath, [
-    'server/src/cli/generateOpenApi.ts',
-    join(outputDirectory, OPENAPI_FILE_NAME),
-  ]);
-  return readdirSync(outputDirectory)
-    .filter(
-      (fileName) =>
-        !readFileSync(join(outputDirectory, fileName)).equals(
-          readFileSync(getCommittedPath(fileName)),
-        ),
-    )
-    .map(getCommittedPath);
-}
-
-async function checkGeneratedApi(): Promise<void> {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'podrodze-api-'));
-  const stalePaths = await findStalePaths(outputDirectory).finally(() =>
-    rmSync(outputDirectory, { recursive: true }),
-  );
-  if (stalePaths.length === 0) return;
+if (stalePaths.length > 0) {
   console.error(`Out of date: ${stalePaths.join(', ')}. Run "npm run generate:api".`);
   process.exitCode = 1;
 }
-
-void checkGeneratedApi();

@@ -10,7 +10,6 @@ export { usePlaceOverlays } from './hooks/usePlaceOverlays';
 export { usePlaceQuery } from './hooks/usePlaceQuery';
 export { usePlaceSearch } from './hooks/usePlaceSearch';
 export { PlaceServiceContext, usePlaceService } from './hooks/usePlaceService';
-export { useRefresh } from './hooks/useRefresh';
 export { AddPlaceScreen } from './screens/AddPlaceScreen';
 export { MyPlacesScreen } from './screens/MyPlacesScreen';
 export { PlaceDetailScreen } from './screens/PlaceDetailScreen';

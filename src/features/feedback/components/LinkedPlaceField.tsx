@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PlaceRow, usePlaceService } from '@/features/places/ui';
 import type { Place } from '@/shared/api';
 import { AppButton, AppText, Card, IconButton, ListRow, SkeletonRows } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
-import { logRejection } from '@/shared/utils/errors';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { PlaceSearchSheet } from './PlaceSearchSheet';
 
 interface LinkedPlaceFieldProps {
@@ -59,11 +59,9 @@ function LinkedPlaceRow({
 }): ReactElement {
   const { t } = useTranslation('feedback');
   const placeService = usePlaceService();
-  const [place, setPlace] = useState<Place | null>();
-
-  useEffect(() => {
-    logRejection(`Loading placeId=${placeId}`, placeService.loadPlace(placeId).then(setPlace));
-  }, [placeService, placeId]);
+  const { result: place } = useRefresh(
+    useCallback(() => placeService.loadPlace(placeId), [placeService, placeId]),
+  );
 
   if (place === undefined) return <SkeletonRows rowCount={1} />;
   const removeButton = (

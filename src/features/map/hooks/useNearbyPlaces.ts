@@ -1,9 +1,10 @@
 import { useCallback } from 'react';
 import type { LatLon } from '@/platform';
 import { matchesCategories, type NearbyPlace, type PlaceService } from '@/features/places';
-import { usePlaceQuery, usePlaceService, useRefresh } from '@/features/places/ui';
+import { usePlaceQuery, usePlaceService } from '@/features/places/ui';
 import type { PlaceCategory } from '@/shared/api';
 import { createBounds } from '@/shared/geo';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { useCoarsePosition } from './useCoarsePosition';
 
 const NEARBY_RADIUS_M = 5000;

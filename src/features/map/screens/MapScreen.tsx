@@ -1,8 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { usePlaceService, useRefresh } from '@/features/places/ui';
+import { usePlaceService } from '@/features/places/ui';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import type { TabParamList } from '@/shared/navigation/screenParams';
 import { ConnectOnce } from '../components/ConnectOnce';
 import { HomeMap } from '../components/HomeMap';

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import type { Place } from '@/shared/api';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import type { PlaceService } from '../types';
 import { useOwnPlace } from './useOwnPlace';
 import { usePlaceQuery } from './usePlaceQuery';
 import { usePlaceService } from './usePlaceService';
-import { useRefresh } from './useRefresh';
 
 interface PlaceDetail {
   place: Place | null;

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 import type { LatLon } from '@/platform';
 import type { Place } from '@/shared/api';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { MAX_NAME_LENGTH } from '../services/placeForm';
 import type { PlaceService } from '../types';
 import { usePlaceQuery } from './usePlaceQuery';
 import { usePlaceService } from './usePlaceService';
-import { useRefresh } from './useRefresh';
 
 const SEARCH_DEBOUNCE_MS = 250;
 

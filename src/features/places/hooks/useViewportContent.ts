@@ -2,9 +2,9 @@ import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { MapViewport } from '@/platform';
 import type { PlaceCategory } from '@/shared/api';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { loadViewport, type ViewportContent } from '../services/viewport.service';
 import { usePlaceService } from './usePlaceService';
-import { useRefresh } from './useRefresh';
 
 const GESTURE_DEBOUNCE_MS = 300;
 

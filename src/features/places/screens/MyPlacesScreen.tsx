@@ -18,10 +18,10 @@ import { artwork } from '@/shared/design/artwork';
 import { spacing } from '@/shared/design/tokens';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import type { RootScreenProps } from '@/shared/navigation/screenParams';
 import { OwnPlaceCard } from '../components/OwnPlaceCard';
 import { usePlaceService } from '../hooks/usePlaceService';
-import { useRefresh } from '../hooks/useRefresh';
 
 export function MyPlacesScreen({ navigation }: RootScreenProps<'MyPlaces'>): ReactElement {
   const { t } = useTranslation(['places', 'common']);

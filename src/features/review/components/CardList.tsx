@@ -3,7 +3,8 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/shared/design/tokens';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
-import { StaleListBanner, type RefreshState } from './refreshStates';
+import type { RefreshState } from '@/shared/hooks/useRefresh';
+import { StaleListBanner } from './refreshStates';
 
 type CardListProps<Item> = Pick<
   FlatListProps<Item>,

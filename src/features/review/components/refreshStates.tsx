@@ -2,14 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, OfflineBanner } from '@/shared/components';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import type { RefreshState } from '@/shared/hooks/useRefresh';
 import { useSignInAction } from '../hooks/useSignInAction';
 import { ErrorBanner } from './ErrorBanner';
-
-export interface RefreshState {
-  isPending: boolean;
-  error?: unknown;
-  retryRefresh: () => void;
-}
 
 interface LoadPlaceholderProps {
   refresh: RefreshState;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefresh } from '@/features/places/ui';
 import { ListRow } from '@/shared/components';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useReviewService } from '../hooks/useReviewService';
 import { PendingBadge } from './PendingBadge';

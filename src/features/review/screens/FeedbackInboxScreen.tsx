@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRefresh } from '@/features/places/ui';
 import { EmptyState, Screen, ScreenHeader, SegmentedControl } from '@/shared/components';
 import { createThemedStyles } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { CardList } from '../components/CardList';
 import { CuratorGate } from '../components/CuratorGate';
 import { FeedbackCard } from '../components/FeedbackCard';

@@ -1,7 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRefresh } from '@/features/places/ui';
 import { Screen, ScreenHeader } from '@/shared/components';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import type { RootScreenProps } from '@/shared/navigation/screenParams';
 import { CuratorGate } from '../components/CuratorGate';
 import { EditorForm } from '../components/editor/EditorForm';

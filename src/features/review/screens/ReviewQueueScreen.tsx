@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRefresh } from '@/features/places/ui';
 import { EmptyState, Screen, ScreenHeader } from '@/shared/components';
 import { artwork } from '@/shared/design/artwork';
 import { spacing } from '@/shared/design/tokens';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { CuratorGate } from '../components/CuratorGate';
 import { PendingBadge } from '../components/PendingBadge';

@@ -5,13 +5,13 @@ import { getTriggerRadiusM } from '@/features/settings';
 import { useSettings } from '@/features/settings/ui';
 import type { TravelMode } from '@/shared/api';
 import { createLineIndex } from '@/shared/geo/lineIndex';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import {
   findPlacesAlongLine,
   listCorridorCellIds,
   type PlaceAlongLine,
 } from '../services/placesAlongLine';
 import { selectStops, type ImportedLine } from '../services/routeImport';
-import { useRequest } from './useRequest';
 
 export interface ImportSelection {
   /** In riding order, as is `selectedPlaces`. */
@@ -36,7 +36,7 @@ export function useImportSelection(line: ImportedLine, mode: TravelMode): Import
     () => listCorridorCellIds(line.points, placeService),
     [line, placeService],
   );
-  const refresh = useRequest(
+  const refresh = useRefresh(
     useCallback(() => placeService.refreshCells(cellIds), [placeService, cellIds]),
   );
   const places = usePlaceQuery(
@@ -52,10 +52,10 @@ export function useImportSelection(line: ImportedLine, mode: TravelMode): Import
   return {
     places,
     selectedPlaces,
-    isLoading: refresh.isLoading && !refresh.value,
-    isIncomplete: !refresh.isLoading && refresh.value?.missingCellIds.length !== 0,
+    isLoading: refresh.isPending && !refresh.result,
+    isIncomplete: !refresh.isPending && refresh.result?.missingCellIds.length !== 0,
     hasChanges: Object.keys(choices).length > 0,
-    reloadPlaces: refresh.retryRequest,
+    reloadPlaces: refresh.retryRefresh,
     togglePlace(toggledPlace) {
       // Every listed place is fixed, so that removing one of 50 stops does not select the 51st.
       const entries = places.map(

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { EmptyState, IconButton, Screen, ScreenHeader } from '@/shared/components';
 import { createThemedStyles } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import type { TabParamList } from '@/shared/navigation/screenParams';
 import { NewRouteSheet } from '../components/list/NewRouteSheet';
@@ -18,7 +19,6 @@ import { RouteListPlaceholder } from '../components/list/RouteListPlaceholder';
 import { RouteTabs, type RouteTab } from '../components/list/RouteTabs';
 import { SearchField } from '../components/SearchField';
 import { usePositionAtFocus } from '../hooks/usePositionAtFocus';
-import { useRequest } from '../hooks/useRequest';
 import { useRouteService } from '../hooks/useRouteService';
 import { useRouteState } from '../hooks/useRouteState';
 import { filterRoutes, sortCuratedRoutes } from '../services/routeSearch';
@@ -34,7 +34,7 @@ export function RoutesScreen({ downloadedRouteIds }: RoutesScreenProps): ReactEl
   const navigation = useNavigation<NavigationProp<TabParamList, 'Routes'>>();
   const tab = useRoute<RouteProp<TabParamList, 'Routes'>>().params?.tab ?? 'curated';
   const position = usePositionAtFocus();
-  const refresh = useRequest(useRouteService().refreshRoutes);
+  const refresh = useRefresh(useRouteService().refreshRoutes);
   const { curatedRoutes, ownRoutes } = useRouteState();
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);

@@ -1,11 +1,11 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, Screen, ScreenHeader, SkeletonBlock, SkeletonRows } from '@/shared/components';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import type { RootScreenProps } from '@/shared/navigation/screenParams';
 import type { DownloadButtonSlot } from '../components/detail/RouteDetailLayout';
 import { SharedRouteDetail } from '../components/detail/SharedRouteDetail';
 import { MissingRoute } from '../components/MissingRoute';
-import { useRequest } from '../hooks/useRequest';
 import { useRouteService } from '../hooks/useRouteService';
 import { useRouteState } from '../hooks/useRouteState';
 import { isInvalidLinkError } from '../services/routeSharing';
@@ -18,18 +18,18 @@ export function SharedRouteScreen({
   const { t } = useTranslation('routes');
   const { shareToken } = params;
   const { refreshSharedRoute } = useRouteService();
-  const refresh = useRequest(
+  const refresh = useRefresh(
     useCallback(() => refreshSharedRoute(shareToken), [refreshSharedRoute, shareToken]),
   );
   const route = selectSharedRoute(useRouteState(), shareToken);
 
   if (route)
     return <SharedRouteDetail key={route.id} route={route} DownloadButton={DownloadButton} />;
-  if (!refresh.isLoading && isInvalidLinkError(refresh.error)) return <MissingRoute isLink />;
+  if (!refresh.isPending && isInvalidLinkError(refresh.error)) return <MissingRoute isLink />;
   return (
     <Screen>
       <ScreenHeader title={t('shared.title')} />
-      {refresh.isLoading ? (
+      {refresh.isPending ? (
         <>
           <SkeletonBlock height={220} borderRadius={0} />
           <SkeletonRows rowCount={3} />
@@ -38,7 +38,7 @@ export function SharedRouteScreen({
         <ErrorState
           title={t('shared.loadFailed')}
           error={refresh.error}
-          onRetry={refresh.retryRequest}
+          onRetry={refresh.retryRefresh}
         />
       )}
     </Screen>

@@ -3,10 +3,10 @@ import type { FlatList } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Place } from '@/shared/api';
 import { spacing } from '@/shared/design/tokens';
+import type { RefreshState } from '@/shared/hooks/useRefresh';
 import { useQueueSelection } from '../../hooks/useQueueSelection';
 import { useReviewService } from '../../hooks/useReviewService';
 import { CardList } from '../CardList';
-import type { RefreshState } from '../refreshStates';
 import { PlaceReview } from './PlaceReview';
 import { QueueCard } from './QueueCard';
 

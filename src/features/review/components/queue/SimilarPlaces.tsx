@@ -1,13 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRefresh } from '@/features/places/ui';
 import type { Place } from '@/shared/api';
 import { AppText, Icon, Touchable } from '@/shared/components';
 import type { IconName } from '@/shared/design/icons';
 import { createThemedStyles } from '@/shared/design/theme';
 import { heights, radii, spacing } from '@/shared/design/tokens';
 import { measureDistanceM } from '@/shared/geo';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { formatDistance } from '@/shared/i18n/format';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';

@@ -17,12 +17,12 @@ import {
 import { createThemedStyles } from '@/shared/design/theme';
 import { heights, radii, spacing } from '@/shared/design/tokens';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { useRefresh } from '@/shared/hooks/useRefresh';
 import { describeError } from '@/shared/i18n/describeError';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useCoreServices } from '@/shared/services/useCoreServices';
-import { useRequest } from '../../hooks/useRequest';
 import { useRouteService } from '../../hooks/useRouteService';
 
 interface ShareSheetProps {
@@ -34,7 +34,7 @@ export function ShareSheet({ route, onClose }: ShareSheetProps): ReactElement {
   const { t, i18n } = useTranslation(['routes', 'common', 'errors']);
   const name = getLocalizedName(route, useLanguage());
   const { shareRoute } = useRouteService();
-  const link = useRequest(useCallback(() => shareRoute(route.id), [shareRoute, route.id]));
+  const link = useRefresh(useCallback(() => shareRoute(route.id), [shareRoute, route.id]));
   const navigation = useRootNavigation();
   const isSessionExpired = useStore(useCoreServices().sessionStore).sessionToken === null;
 
@@ -48,16 +48,16 @@ export function ShareSheet({ route, onClose }: ShareSheetProps): ReactElement {
       const action = { label: t('common:actions.signIn'), onPress: openSignIn };
       return <Banner tone="warning" message={t('errors:api.unauthenticated')} action={action} />;
     }
-    if (link.value !== undefined)
-      return <LinkActions route={route} title={name} url={link.value} onClose={onClose} />;
-    if (link.isLoading) {
+    if (link.result !== undefined)
+      return <LinkActions route={route} title={name} url={link.result} onClose={onClose} />;
+    if (link.isPending) {
       return (
         <SkeletonGroup>
           <SkeletonBlock height={heights.button * 3} />
         </SkeletonGroup>
       );
     }
-    const action = { label: t('common:actions.retry'), onPress: link.retryRequest };
+    const action = { label: t('common:actions.retry'), onPress: link.retryRefresh };
     return <Banner tone="error" message={describeError(link.error, i18n)} action={action} />;
   }
 

@@ -5,13 +5,13 @@ import type { Route } from '@/shared/api';
 import { Banner, OfflineBanner } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
-import type { RequestState } from '../../hooks/useRequest';
+import type { RefreshState } from '@/shared/hooks/useRefresh';
 import { RouteCard } from './RouteCard';
 
 interface RouteListProps {
   routes: Route[];
   downloadedRouteIds: ReadonlySet<string>;
-  refresh: RequestState<void>;
+  refresh: RefreshState;
 }
 
 export function RouteList({ routes, downloadedRouteIds, refresh }: RouteListProps): ReactElement {
@@ -20,8 +20,8 @@ export function RouteList({ routes, downloadedRouteIds, refresh }: RouteListProp
 
   function renderNotice(): ReactElement | undefined {
     if (!isOnline) return <OfflineBanner message={t('list.offline')} />;
-    if (!refresh.error || refresh.isLoading) return undefined;
-    const action = { label: t('common:actions.retry'), onPress: refresh.retryRequest };
+    if (!refresh.error || refresh.isPending) return undefined;
+    const action = { label: t('common:actions.retry'), onPress: refresh.retryRefresh };
     return (
       <Banner
         tone="warning"

@@ -5,13 +5,13 @@ import { useProfile } from '@/features/account/ui';
 import { Card, EmptyState, ErrorState, SkeletonBlock, SkeletonGroup } from '@/shared/components';
 import { artwork } from '@/shared/design/artwork';
 import { spacing } from '@/shared/design/tokens';
+import type { RefreshState } from '@/shared/hooks/useRefresh';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
-import type { RequestState } from '../../hooks/useRequest';
 import type { RouteTab } from './RouteTabs';
 
 interface RouteListPlaceholderProps {
   tab: RouteTab;
-  refresh: RequestState<void>;
+  refresh: RefreshState;
   onTabChange: (tab: RouteTab) => void;
 }
 
@@ -30,13 +30,13 @@ export function RouteListPlaceholder({
     onPress: () => navigation.navigate('RouteImport'),
   } as const;
 
-  if (mayServerHaveRoutes && refresh.isLoading) return <RouteListSkeleton />;
+  if (mayServerHaveRoutes && refresh.isPending) return <RouteListSkeleton />;
   if (mayServerHaveRoutes && refresh.error) {
     return (
       <ErrorState
         title={t('list.loadFailed')}
         error={refresh.error}
-        onRetry={refresh.retryRequest}
+        onRetry={refresh.retryRefresh}
       />
     );
   }

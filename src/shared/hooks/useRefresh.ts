@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { ApiError } from '@/shared/api';
-import { useIsOnline } from '@/shared/hooks/useIsOnline';
-import { useIsVisible } from '@/shared/hooks/useVisibleStore';
-import { logError } from '@/shared/utils/errors';
+import { ApiError } from '../api';
+import { useIsOnline } from './useIsOnline';
+import { useIsVisible } from './useVisibleStore';
+import { logError } from '../utils/errors';
 
 type RefreshFunction<Result> = (signal: AbortSignal) => Promise<Result>;
 
@@ -12,7 +12,7 @@ interface RefreshOutcome<Result> {
 }
 
 /** `result` and `error` are those of the last finished run, also while the next one is pending. */
-interface Refresh<Result> extends RefreshOutcome<Result> {
+export interface RefreshState<Result = unknown> extends RefreshOutcome<Result> {
   isPending: boolean;
   retryRefresh: () => void;
 }
@@ -21,7 +21,10 @@ interface Refresh<Result> extends RefreshOutcome<Result> {
  * Runs `refresh`, which must be memoized, when it changes, when the screen becomes visible and
  * when the connection changes.
  */
-export function useRefresh<Result>(refresh: RefreshFunction<Result>, delayMs = 0): Refresh<Result> {
+export function useRefresh<Result>(
+  refresh: RefreshFunction<Result>,
+  delayMs = 0,
+): RefreshState<Result> {
   const isOnline = useIsOnline();
   const isVisible = useIsVisible();
   const [retryCount, setRetryCount] = useState(0);
@@ -36,7 +39,7 @@ export function useRefresh<Result>(refresh: RefreshFunction<Result>, delayMs = 0
 
     function finishRun(outcome: RefreshOutcome<Result>): void {
       if (outcome.error && !(outcome.error instanceof ApiError))
-        logError('Refreshing places', outcome.error);
+        logError('Refreshing screen data', outcome.error);
       if (!abortController.signal.aborted) setLastRun({ ...outcome, refresh, attemptKey });
     }
 

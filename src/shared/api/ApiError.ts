@@ -30,6 +30,10 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
 /** The axios error is not kept as the cause, because it holds the bearer token. */
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError({ code: 'unexpected_response', cause: error });

@@ -1,5 +1,5 @@
 export * from './apiClient';
-export { ApiError, type ApiErrorCode } from './ApiError';
+export { ApiError, hasErrorCode, type ApiErrorCode } from './ApiError';
 export type * from './generated/types.gen';
 export * from './generated/zod.gen';
 export * from './sessionStore';

@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../api';
 import { useToast } from '../components/ToastProvider';
 import { describeError } from '../i18n/describeError';
-import { logError } from '../utils/errors';
+import { logUnexpectedError } from '../utils/errors';
 
 export interface AsyncAction<Args extends unknown[]> {
   /** Ignored while a previous call is pending, so a double tap acts once. */
@@ -22,7 +21,7 @@ export function useAsyncAction<Args extends unknown[]>(
   const isPendingRef = useRef(false);
 
   function handleError(error: unknown): void {
-    if (!(error instanceof ApiError)) logError('User action', error);
+    logUnexpectedError('User action', error);
     if (onError) onError(error);
     else showToast(describeError(error, i18n));
   }

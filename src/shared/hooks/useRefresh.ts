@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { ApiError } from '../api';
 import { useIsOnline } from './useIsOnline';
 import { useIsVisible } from './useVisibleStore';
-import { logError } from '../utils/errors';
+import { logUnexpectedError } from '../utils/errors';
 
 type RefreshFunction<Result> = (signal: AbortSignal) => Promise<Result>;
 
@@ -38,8 +37,7 @@ export function useRefresh<Result>(
     const abortController = new AbortController();
 
     function finishRun(outcome: RefreshOutcome<Result>): void {
-      if (outcome.error && !(outcome.error instanceof ApiError))
-        logError('Refreshing screen data', outcome.error);
+      if (outcome.error) logUnexpectedError('Refreshing screen data', outcome.error);
       if (!abortController.signal.aborted) setLastRun({ ...outcome, refresh, attemptKey });
     }
 

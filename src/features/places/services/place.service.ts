@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { SyncQueue } from '@/features/sync';
-import { ApiError, selectAccountId, zPlace, type Place } from '@/shared/api';
+import { hasErrorCode, selectAccountId, zPlace, type Place } from '@/shared/api';
 import type { CoreServices } from '@/shared/services/coreServices';
 import { logError } from '@/shared/utils/errors';
 import type { OwnPlace, PlaceService, PlaceState } from '../types';
@@ -92,7 +92,7 @@ export function createPlaceService(coreDependencies: PlaceDependencies): PlaceSe
       await applyPlaceUpdate(place);
       return place;
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      if (!hasErrorCode(error, 'not_found')) throw error;
       const cachedPlace = catalog.findPlace(placeId);
       if (cachedPlace) await updateCatalog(cachedPlace, false);
       return null;

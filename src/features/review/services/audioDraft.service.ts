@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { ApiError, type Language, type Place } from '@/shared/api';
-import { logError } from '@/shared/utils/errors';
+import { type Language, type Place } from '@/shared/api';
+import { logUnexpectedError } from '@/shared/utils/errors';
 import type { AudioDraft, AudioDraftService, ReviewState } from '../types';
 import { createLocalFile, uploadFile, type UploadDependencies } from './fileUpload';
 import { findPlaceVersion, type PlaceChanges } from './placeContent';
@@ -41,7 +41,7 @@ export function createAudioDraftService(dependencies: AudioDraftDependencies): A
       await saveChanges(place.id, { audioPaths: { [language]: upload.path } });
       return undefined;
     } catch (error) {
-      if (!(error instanceof ApiError)) logError(`Saving audio for placeId=${place.id}`, error);
+      logUnexpectedError(`Saving audio for placeId=${place.id}`, error);
       return { language, file, upload, status: 'failed', error };
     }
   }

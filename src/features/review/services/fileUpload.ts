@@ -1,12 +1,11 @@
 import type { PickedFile } from '@/platform';
-import { ApiError, type MediaUpload } from '@/shared/api';
+import { ApiError, hasErrorCode, type MediaUpload } from '@/shared/api';
 import type { CoreServices } from '@/shared/services/coreServices';
 import type { LocalFile } from '../types';
 
 export const UPLOAD_DIRECTORY = 'review-uploads';
 
 const MAX_UPLOAD_SIZE_BYTES = 25 * 1024 * 1024;
-const FILE_ERROR_CODES = ['file_too_large', 'unsupported_media_type', 'invalid_media'];
 
 export type UploadDependencies = Pick<CoreServices, 'adapters' | 'apiClient'>;
 
@@ -19,7 +18,7 @@ export function createLocalFile(
 
 /** True if the file itself caused `error`, so that a retry cannot succeed. */
 export function isInvalidFileError(error: unknown): boolean {
-  return error instanceof ApiError && FILE_ERROR_CODES.includes(error.code);
+  return hasErrorCode(error, 'file_too_large', 'unsupported_media_type', 'invalid_media');
 }
 
 export async function uploadFile(

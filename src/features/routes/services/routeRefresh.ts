@@ -1,5 +1,5 @@
-import { ApiError, selectAccountId, zRouteList, type Route } from '@/shared/api';
-import { logError } from '@/shared/utils/errors';
+import { selectAccountId, zRouteList, type Route } from '@/shared/api';
+import { logUnexpectedError } from '@/shared/utils/errors';
 import { CURATED_COLLECTION } from './route.repository';
 import type { RouteContext } from './routeContext';
 import { createSyncedRecord, hasLocalChanges } from './routeRecord';
@@ -25,7 +25,7 @@ export async function refreshRoutes(context: RouteContext): Promise<void> {
 /** A failed request is expected here: the stored routes stay, and the Routes screen tries again. */
 export function refreshRoutesInBackground(context: RouteContext): void {
   refreshRoutes(context).catch((error: unknown) => {
-    if (!(error instanceof ApiError)) logError('Refreshing routes', error);
+    logUnexpectedError('Refreshing routes', error);
   });
 }
 

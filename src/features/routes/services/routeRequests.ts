@@ -1,18 +1,12 @@
 import {
-  ApiError,
   zRoute,
   type ApiClient,
-  type ApiErrorCode,
   type CreateRouteRequest,
   type Route,
   type RouteLeg,
   type RouteLegInput,
   type UpdateRouteRequest,
 } from '@/shared/api';
-
-export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
-  return error instanceof ApiError && codes.includes(error.code);
-}
 
 export function postRoute(
   apiClient: ApiClient,

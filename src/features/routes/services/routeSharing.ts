@@ -1,10 +1,10 @@
-import { ApiError, zRoute, zRouteShare, type Route } from '@/shared/api';
+import { ApiError, hasErrorCode, zRoute, zRouteShare, type Route } from '@/shared/api';
 import { selectRoute, selectSharedRoute } from '../store/routeStore';
 import type { RouteSharing } from '../types';
 import { CURATED_COLLECTION, SHARED_COLLECTION } from './route.repository';
 import { requireAccountId, type RouteContext } from './routeContext';
 import { createSyncedRecord, hasLocalChanges } from './routeRecord';
-import { hasErrorCode, putRoute } from './routeRequests';
+import { putRoute } from './routeRequests';
 
 /** True for a revoked link, and for one that was truncated when it was pasted. */
 export function isInvalidLinkError(error: unknown): boolean {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { SyncHandler } from '@/features/sync';
-import { ApiError, type Route } from '@/shared/api';
+import { ApiError, hasErrorCode, type Route } from '@/shared/api';
 import { selectRoute } from '../store/routeStore';
 import type { RouteContext } from './routeContext';
 import { getLatestEdit, revertLocalChanges, type RouteRecord } from './routeRecord';
 import { refreshRoutesInBackground } from './routeRefresh';
-import { hasErrorCode, postRoute, putRoute } from './routeRequests';
+import { postRoute, putRoute } from './routeRequests';
 import { hasSameContent } from './routeRules';
 import { storeConflictCopy } from './routeWriter';
 

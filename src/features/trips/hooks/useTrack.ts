@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
-import { ApiError } from '@/shared/api';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
-import { logError } from '@/shared/utils/errors';
+import { logUnexpectedError } from '@/shared/utils/errors';
 import type { TrackPoint } from '../types';
 import { useTripService } from './useTripService';
 
@@ -14,7 +13,7 @@ export function useTrack(tripId: string): TrackPoint[] | null {
   useEffect(() => {
     if (points) return;
     tripService.loadTrack(tripId).then(setPoints, (error: unknown) => {
-      if (!(error instanceof ApiError)) logError(`Loading the track of tripId=${tripId}`, error);
+      logUnexpectedError(`Loading the track of tripId=${tripId}`, error);
     });
   }, [tripService, tripId, points, isOnline]);
 

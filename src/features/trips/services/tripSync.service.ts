@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { SyncQueue } from '@/features/sync';
-import { ApiError, zTrip, zTripList, type ApiClient, type ApiErrorCode } from '@/shared/api';
+import { hasErrorCode, zTrip, zTripList, type ApiClient } from '@/shared/api';
 import type { CoreServices } from '@/shared/services/coreServices';
 import type { LocalTrip } from '../types';
 import type { TrackRepository } from './track.repository';
@@ -19,10 +19,6 @@ interface TripSync {
   storeAndEnqueueTrip(trip: LocalTrip): Promise<void>;
   /** Adds trips that other devices saved and removes those that they deleted. */
   pullTrips(): Promise<void>;
-}
-
-function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
-  return error instanceof ApiError && error.code === code;
 }
 
 export function createTripSync(

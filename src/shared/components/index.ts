@@ -22,6 +22,7 @@ export { OfflineBanner } from './OfflineBanner';
 export { ProgressBar } from './ProgressBar';
 export { Screen, ScreenContent } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
+export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { SheetLayout } from './SheetLayout';
 export { SkeletonBlock, SkeletonGroup, SkeletonRows } from './Skeleton';

@@ -7,7 +7,7 @@ import { ModeToggle } from '@/shared/components';
 import { useThemeColors } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { SearchField } from './SearchField';
+import { MapSearchField } from './MapSearchField';
 import { SearchResults } from './SearchResults';
 
 interface SearchLayerProps {
@@ -44,7 +44,7 @@ export function SearchLayer({
   return (
     <View style={[styles.layer, { paddingTop }, isOpen && { bottom: 0, backgroundColor }]}>
       <View style={styles.row}>
-        <SearchField
+        <MapSearchField
           ref={inputRef}
           text={text}
           isOpen={isOpen}

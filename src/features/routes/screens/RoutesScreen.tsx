@@ -7,7 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, IconButton, Screen, ScreenHeader } from '@/shared/components';
+import { EmptyState, IconButton, Screen, ScreenHeader, SearchField } from '@/shared/components';
 import { createThemedStyles } from '@/shared/design/theme';
 import { spacing } from '@/shared/design/tokens';
 import { useRefresh } from '@/shared/hooks/useRefresh';
@@ -17,7 +17,6 @@ import { NewRouteSheet } from '../components/list/NewRouteSheet';
 import { RouteList } from '../components/list/RouteList';
 import { RouteListPlaceholder } from '../components/list/RouteListPlaceholder';
 import { RouteTabs, type RouteTab } from '../components/list/RouteTabs';
-import { SearchField } from '../components/SearchField';
 import { usePositionAtFocus } from '../hooks/usePositionAtFocus';
 import { useRouteService } from '../hooks/useRouteService';
 import { useRouteState } from '../hooks/useRouteState';
@@ -92,6 +91,7 @@ export function RoutesScreen({ downloadedRouteIds }: RoutesScreenProps): ReactEl
             autoFocus
             value={query}
             placeholder={t('list.searchPlaceholder')}
+            clearLabel={t('list.clearSearch')}
             onChange={setQuery}
             style={styles.search}
           />

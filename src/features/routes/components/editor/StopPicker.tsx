@@ -4,13 +4,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { createSelectedPinOverlay, PlaceRow, usePlaceOverlays } from '@/features/places/ui';
 import type { MapCamera, MapOverlay, MapViewport } from '@/platform';
 import type { Place, RouteStop } from '@/shared/api';
-import { AppButton, Banner, StickyBar } from '@/shared/components';
+import { AppButton, Banner, SearchField, StickyBar } from '@/shared/components';
 import { createFloatingStyle, createThemedStyles } from '@/shared/design/theme';
 import { radii, spacing } from '@/shared/design/tokens';
 import { AppMap } from '@/shared/map';
 import { MAX_STOP_COUNT } from '../../services/routeRules';
 import { MapModal } from '../MapModal';
-import { SearchField } from '../SearchField';
 import { PlaceSearchResults } from './PlaceSearchResults';
 
 const SEARCH_RESULT_ZOOM = 15;
@@ -67,6 +66,7 @@ export function StopPicker({
       <SearchField
         value={query}
         placeholder={t('picker.search')}
+        clearLabel={t('list.clearSearch')}
         onChange={setQuery}
         style={styles.search}
       />

@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppButton, AppText, ListRow, ListSection, Screen, StickyBar } from '@/shared/components';
 import { heights, spacing } from '@/shared/design/tokens';
+import { HERO_CARD_OVERLAP } from '@/shared/map';
 import { usePlaybackLog, type PlaybackLogItem } from '../hooks/usePlaybackLog';
 import { useTrack } from '../hooks/useTrack';
 import { useTripActions } from '../hooks/useTripActions';
@@ -13,7 +14,7 @@ import { ElevationChart } from './ElevationChart';
 import { PlaybackLogRow } from './PlaybackLogRow';
 import { SectionHeading } from './SectionHeading';
 import { TripDetailBar } from './TripDetailBar';
-import { CARD_OVERLAP, TripMap } from './TripMap';
+import { TripMap } from './TripMap';
 import { TripStatisticsCard } from './TripStatisticsCard';
 import { TripSyncNotice } from './TripSyncNotice';
 
@@ -64,7 +65,7 @@ export function TripDetail({ trip, isSummary, onClose }: TripDetailProps): React
   const { downloadGpx, shareGpx, saveAsRoute } = useTripActions(trip);
   const [isMapHidden, setIsMapHidden] = useState(false);
   const mapHeight = Math.max(MIN_MAP_HEIGHT, Math.round(window.height * MAP_HEIGHT_FRACTION));
-  const mapEndOffset = mapHeight - CARD_OVERLAP - heights.button - useSafeAreaInsets().top;
+  const mapEndOffset = mapHeight - HERO_CARD_OVERLAP - heights.button - useSafeAreaInsets().top;
   const hasIcons = window.width / window.fontScale >= MIN_WIDTH_FOR_ICONS;
 
   return (
@@ -129,7 +130,6 @@ export function TripDetail({ trip, isSummary, onClose }: TripDetailProps): React
 const styles = StyleSheet.create({
   header: {
     gap: spacing.lg,
-    marginTop: -CARD_OVERLAP,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },

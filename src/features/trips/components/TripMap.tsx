@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +8,17 @@ import { IconButton } from '@/shared/components';
 import { useThemeColors } from '@/shared/design/theme';
 import { heights, spacing } from '@/shared/design/tokens';
 import { createBounds, decodePolyline, isWithinBounds, POLAND_BOUNDS } from '@/shared/geo';
-import { AppMap, createLineOverlay, createStopOverlays, type StopMarker } from '@/shared/map';
+import {
+  AppMap,
+  createLineOverlay,
+  createStopOverlays,
+  HERO_CARD_OVERLAP,
+  MapHero,
+  type StopMarker,
+} from '@/shared/map';
 import type { PlaybackLogItem } from '../hooks/usePlaybackLog';
 import { splitTrackAtGaps } from '../services/trackGeometry';
 import type { LocalTrip, TrackPoint } from '../types';
-
-/** By how much the statistics card covers the bottom of the map. */
-export const CARD_OVERLAP = spacing.xxl;
 
 /** Keeps the camera from zooming in too far on a very short track. */
 const CAMERA_MARGIN_M = 50;
@@ -49,7 +53,6 @@ export function TripMap({ trip, points, logItems, height }: TripMapProps): React
   const colors = useThemeColors();
   const { top } = useSafeAreaInsets();
   const routeService = useRouteService();
-  const [isExpanded, setIsExpanded] = useState(false);
   const { routeId, previewPolylines } = trip;
   const stopIds = routeId === null ? undefined : routeService.findRoute(routeId)?.stopIds;
 
@@ -68,7 +71,7 @@ export function TripMap({ trip, points, logItems, height }: TripMapProps): React
       bounds: getCameraBounds(preview.flat(), markers),
       padding: {
         top: top + heights.button + spacing.md,
-        bottom: CARD_OVERLAP + heights.target,
+        bottom: HERO_CARD_OVERLAP + heights.target,
         left: spacing.xxxl,
         right: spacing.xxxl,
       },
@@ -76,56 +79,49 @@ export function TripMap({ trip, points, logItems, height }: TripMapProps): React
     [preview, markers, top],
   );
 
-  return (
-    <>
-      <AppMap
-        overlays={overlays}
-        camera={camera}
-        isInteractive={false}
-        hasStatusBarShade
-        attributionStyle={styles.attribution}
-        style={{ height }}
+  function renderExpandedMap(onClose: () => void): ReactElement {
+    return (
+      <Modal
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="fade"
+        onRequestClose={onClose}
       >
-        <IconButton
-          icon="arrow-expand"
-          variant="floating"
-          label={t('expandMap')}
-          onPress={() => setIsExpanded(true)}
-          style={[styles.expandButton, { top: top + spacing.xs }]}
-        />
-      </AppMap>
-      {isExpanded && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="fade"
-          onRequestClose={() => setIsExpanded(false)}
+        <AppMap
+          overlays={overlays}
+          camera={camera}
+          hasStatusBarShade
+          attributionStyle={styles.attribution}
+          style={styles.expandedMap}
         >
-          <AppMap
-            overlays={overlays}
-            camera={camera}
-            hasStatusBarShade
-            attributionStyle={styles.attribution}
-            style={styles.expandedMap}
-          >
-            <IconButton
-              icon="close"
-              variant="floating"
-              label={t('common:actions.close')}
-              onPress={() => setIsExpanded(false)}
-              style={[styles.closeButton, { top: top + spacing.xs }]}
-            />
-          </AppMap>
-        </Modal>
-      )}
-    </>
+          <IconButton
+            icon="close"
+            variant="floating"
+            label={t('common:actions.close')}
+            onPress={onClose}
+            style={[styles.closeButton, { top: top + spacing.xs }]}
+          />
+        </AppMap>
+      </Modal>
+    );
+  }
+
+  return (
+    <MapHero
+      overlays={overlays}
+      camera={camera}
+      height={height}
+      expandLabel={t('expandMap')}
+      expandButtonStyle={styles.expandButton}
+      renderExpandedMap={renderExpandedMap}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  attribution: { left: spacing.lg, bottom: CARD_OVERLAP + spacing.xs },
+  attribution: { left: spacing.lg, bottom: HERO_CARD_OVERLAP + spacing.xs },
   // To the left of the delete button of `TripDetailBar`.
-  expandButton: { position: 'absolute', right: spacing.lg + heights.target + spacing.sm },
+  expandButton: { right: spacing.lg + heights.target + spacing.sm },
   closeButton: { position: 'absolute', left: spacing.lg },
   expandedMap: { flex: 1 },
 });

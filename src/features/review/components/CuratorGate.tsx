@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/features/account/ui';
 import { EmptyState } from '@/shared/components';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
-import { useSignInAction } from '../hooks/useSignInAction';
+import { useSignInAction } from '@/shared/hooks/useSignInAction';
 
 /** Mounts `children` only for a curator, so that nobody else sends their requests. */
 export function CuratorGate({ children }: { children: ReactElement }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '@/shared/components';
 import { describeError } from '@/shared/i18n/describeError';
-import { useSignInAction } from '../hooks/useSignInAction';
+import { useSignInAction } from '@/shared/hooks/useSignInAction';
 
 interface ErrorBannerProps {
   title: string;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, OfflineBanner } from '@/shared/components';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
 import type { RefreshState } from '@/shared/hooks/useRefresh';
-import { useSignInAction } from '../hooks/useSignInAction';
+import { useSignInAction } from '@/shared/hooks/useSignInAction';
 import { ErrorBanner } from './ErrorBanner';
 
 interface LoadPlaceholderProps {

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
+import { selectAccountId } from '@/shared/api';
 import { Banner } from '@/shared/components';
-import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
+import { useSignInAction } from '@/shared/hooks/useSignInAction';
 import { useCoreServices } from '@/shared/services/useCoreServices';
 
 /** Shown while syncing waits for a new sign-in. */
@@ -12,18 +13,15 @@ export function SessionExpiredBanner({
 }: {
   style?: StyleProp<ViewStyle>;
 }): ReactElement | null {
-  const { t } = useTranslation(['sync', 'common']);
-  const navigation = useRootNavigation();
-  const isSessionExpired = useStore(
-    useCoreServices().sessionStore,
-    ({ profile, sessionToken }) => profile !== null && sessionToken === null,
-  );
-  if (!isSessionExpired) return null;
+  const { t } = useTranslation('sync');
+  const signInAction = useSignInAction();
+  const accountId = useStore(useCoreServices().sessionStore, selectAccountId);
+  if (accountId === null || !signInAction) return null;
   return (
     <Banner
       tone="warning"
       message={t('notice.sessionExpired')}
-      action={{ label: t('common:actions.signIn'), onPress: () => navigation.navigate('SignIn') }}
+      action={signInAction}
       style={style}
     />
   );

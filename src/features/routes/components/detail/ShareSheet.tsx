@@ -2,7 +2,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Route } from '@/shared/api';
 import {
   AppButton,
@@ -18,10 +17,10 @@ import { createThemedStyles } from '@/shared/design/theme';
 import { heights, radii, spacing } from '@/shared/design/tokens';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useRefresh } from '@/shared/hooks/useRefresh';
+import { useSignInAction } from '@/shared/hooks/useSignInAction';
 import { describeError } from '@/shared/i18n/describeError';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
-import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useCoreServices } from '@/shared/services/useCoreServices';
 import { useRouteService } from '../../hooks/useRouteService';
 
@@ -35,18 +34,13 @@ export function ShareSheet({ route, onClose }: ShareSheetProps): ReactElement {
   const name = getLocalizedName(route, useLanguage());
   const { shareRoute } = useRouteService();
   const link = useRefresh(useCallback(() => shareRoute(route.id), [shareRoute, route.id]));
-  const navigation = useRootNavigation();
-  const isSessionExpired = useStore(useCoreServices().sessionStore).sessionToken === null;
-
-  function openSignIn(): void {
-    onClose();
-    navigation.navigate('SignIn');
-  }
+  const signInAction = useSignInAction(onClose);
 
   function renderLink(): ReactElement {
-    if (isSessionExpired) {
-      const action = { label: t('common:actions.signIn'), onPress: openSignIn };
-      return <Banner tone="warning" message={t('errors:api.unauthenticated')} action={action} />;
+    if (signInAction) {
+      return (
+        <Banner tone="warning" message={t('errors:api.unauthenticated')} action={signInAction} />
+      );
     }
     if (link.result !== undefined)
       return <LinkActions route={route} title={name} url={link.result} onClose={onClose} />;

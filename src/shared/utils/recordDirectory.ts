@@ -1,6 +1,7 @@
 import type { FileStore } from '@/platform';
+import { createDocumentDirectory } from './documentDirectory';
 import { logError } from './errors';
-import { decodeStoredData, encodeStoredData, type StoredFormat } from './storedFormat';
+import type { StoredFormat } from './storedFormat';
 
 /** A directory with one versioned JSON file per record, named by the record's id. */
 interface RecordDirectory<Data> {
@@ -15,25 +16,24 @@ export function createRecordDirectory<Data extends { id: string }>(
   directoryPath: string,
   format: StoredFormat<Data>,
 ): RecordDirectory<Data> {
-  async function readRecord(path: string): Promise<Data | null> {
+  const documents = createDocumentDirectory(fileStore, directoryPath, format);
+
+  async function readRecord(id: string): Promise<Data | null> {
     try {
-      return decodeStoredData(format, await fileStore.readText(path));
+      return await documents.readDocument(id);
     } catch (error) {
-      logError(`Reading path=${path}`, error);
+      logError(`Reading id=${id} in directoryPath=${directoryPath}`, error);
       return null;
     }
   }
 
   return {
     async readRecords() {
-      const files = await fileStore.listFiles(directoryPath);
-      const records = await Promise.all(
-        files.map(({ name }) => readRecord(`${directoryPath}/${name}`)),
-      );
+      const ids = await documents.listKeys();
+      const records = await Promise.all(ids.map(readRecord));
       return records.filter((record) => record !== null);
     },
-    writeRecord: (record) =>
-      fileStore.writeText(`${directoryPath}/${record.id}.json`, encodeStoredData(format, record)),
-    deleteRecord: (id) => fileStore.deletePath(`${directoryPath}/${id}.json`),
+    writeRecord: (record) => documents.writeDocument(record.id, record),
+    deleteRecord: documents.deleteDocument,
   };
 }

@@ -59,6 +59,8 @@ export interface SyncQueue {
   enqueueItem(request: SyncRequest, accountId?: string | null): Promise<void>;
   /** Resolves after the item's next attempt, or at once with `waiting` when offline. */
   awaitAttempt(recordId: string): Promise<SyncAttemptResult>;
+  /** For forms: like `awaitAttempt`, but resolves with `waiting` after a timeout. */
+  awaitFirstAttempt(recordId: string): Promise<SyncAttemptResult>;
   retryItem(recordId: string): Promise<void>;
   discardItem(recordId: string): Promise<void>;
   deleteAccountData(accountId: string): Promise<void>;

@@ -17,7 +17,7 @@ export function createFeedbackService({ syncQueue }: { syncQueue: SyncQueue }): 
         label: request.text,
         payload: request,
       });
-      const attempt = await syncQueue.awaitAttempt(request.id);
+      const attempt = await syncQueue.awaitFirstAttempt(request.id);
       if (attempt.status === 'failed') throw attempt.error;
       return attempt.status;
     },

@@ -1,14 +1,11 @@
 import { z } from 'zod';
-import type { SyncAttemptResult, SyncItem, SyncQueue } from '@/features/sync';
+import type { SyncItem, SyncQueue } from '@/features/sync';
 import { ApiError, selectAccountId, zPlace, type Place } from '@/shared/api';
 import { isWithinBounds, POLAND_BOUNDS } from '@/shared/geo';
 import type { CoreServices } from '@/shared/services/coreServices';
 import { logRejection } from '@/shared/utils/errors';
 import type { DraftPhoto, OwnPlace, PlaceService, UnsentSubmission } from '../types';
 import { getPhotoDirectory } from './place.repository';
-
-/** On a weak connection the form closes after this time and the upload continues in the queue. */
-const FIRST_ATTEMPT_TIMEOUT_MS = 10_000;
 
 const payloadSchema = z.object({
   fields: zPlace.pick({
@@ -86,16 +83,6 @@ export function createSubmissionService({
     if (photo) await fileStore.deletePath(photo.filePath);
   }
 
-  function awaitFirstAttempt(placeId: string): Promise<SyncAttemptResult> {
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = clock.startTimeout(
-        () => resolve({ status: 'waiting' }),
-        FIRST_ATTEMPT_TIMEOUT_MS,
-      );
-      syncQueue.awaitAttempt(placeId).finally(cancelTimeout).then(resolve, reject);
-    });
-  }
-
   syncQueue.registerHandler('submitPlace', {
     payloadSchema,
     discardItem: ({ payload }) => deletePhoto(payload.photo),
@@ -139,7 +126,7 @@ export function createSubmissionService({
         accountId,
       );
 
-      const result = await awaitFirstAttempt(fields.id);
+      const result = await syncQueue.awaitFirstAttempt(fields.id);
       if (isPhotoChanged) await deletePhoto(queuedPhoto);
       return result;
     },

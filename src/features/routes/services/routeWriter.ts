@@ -32,11 +32,14 @@ export function createRouteWriter(context: RouteContext): RouteWriter {
         await storeConflictCopy(context, accountId, edit);
       } else {
         await storeEdit(context, accountId, edit);
-        const attempt = await syncQueue.awaitAttempt(route.id);
+        const attempt = await syncQueue.awaitFirstAttempt(route.id);
         const records = await repository.loadRecords(accountId);
         if (!records.has(conflictCopyId)) return { routeId: route.id, attempt };
       }
-      return { routeId: conflictCopyId, attempt: await syncQueue.awaitAttempt(conflictCopyId) };
+      return {
+        routeId: conflictCopyId,
+        attempt: await syncQueue.awaitFirstAttempt(conflictCopyId),
+      };
     },
 
     async deleteRoute(routeId) {

@@ -13,6 +13,9 @@ import { createQueueEntries, type QueueEntry } from './queueEntries';
 import { getItemKey } from './syncItem.repository';
 import { createSyncScheduler } from './syncScheduler';
 
+/** On a weak connection a form closes after this time and the upload continues in the queue. */
+const FIRST_ATTEMPT_TIMEOUT_MS = 10_000;
+
 function toAttemptResult(entry: QueueEntry | undefined): SyncAttemptResult {
   if (!entry) return { status: 'synced' };
   if (entry.item.status !== 'failed') return { status: 'waiting' };
@@ -61,8 +64,15 @@ export function createSyncQueue(coreServices: CoreServices): SyncQueue {
     if (payload?.success) await handler?.discardItem?.({ ...item, payload: payload.data });
   }
 
+  async function awaitAttempt(recordId: string): Promise<SyncAttemptResult> {
+    const key = getOwnKey(recordId);
+    await scheduler.completeAttempt(key);
+    return toAttemptResult(entries.findEntry(key));
+  }
+
   return {
     store,
+    awaitAttempt,
     startProcessing: scheduler.startProcessing,
     sendOverdueItems: scheduler.sendOverdueItems,
 
@@ -80,10 +90,14 @@ export function createSyncQueue(coreServices: CoreServices): SyncQueue {
       scheduler.processEntries();
     },
 
-    async awaitAttempt(recordId) {
-      const key = getOwnKey(recordId);
-      await scheduler.completeAttempt(key);
-      return toAttemptResult(entries.findEntry(key));
+    awaitFirstAttempt(recordId) {
+      return new Promise((resolve, reject) => {
+        const cancelTimeout = adapters.clock.startTimeout(
+          () => resolve({ status: 'waiting' }),
+          FIRST_ATTEMPT_TIMEOUT_MS,
+        );
+        awaitAttempt(recordId).finally(cancelTimeout).then(resolve, reject);
+      });
     },
 
     async retryItem(recordId) {

@@ -35,3 +35,11 @@ export function movePoint(origin: LatLon, distanceM: number, bearingDeg: number)
   const [lon, lat] = geometry.coordinates as [number, number];
   return { lat, lon };
 }
+
+/** Linear in latitude and longitude: `fraction` 0 is `from` and 1 is `to`. */
+export function interpolatePoint(from: LatLon, to: LatLon, fraction: number): LatLon {
+  return {
+    lat: from.lat + (to.lat - from.lat) * fraction,
+    lon: from.lon + (to.lon - from.lon) * fraction,
+  };
+}

@@ -2,6 +2,7 @@ import type { BoundingBox, LatLon } from '@/platform';
 import {
   createBounds,
   decodePolyline,
+  interpolatePoint,
   isWithinBounds,
   measureDistanceM,
   simplifyLine,
@@ -35,10 +36,9 @@ export function getAreaBounds(center: LatLon): BoundingBox {
 /** The points after `from` up to `to`, at most `SECTION_LENGTH_M` apart. */
 function subdivideSegment(from: LatLon, to: LatLon): LatLon[] {
   const stepCount = Math.ceil(measureDistanceM(from, to) / SECTION_LENGTH_M);
-  return Array.from({ length: stepCount }, (_, index) => ({
-    lat: from.lat + ((to.lat - from.lat) * (index + 1)) / stepCount,
-    lon: from.lon + ((to.lon - from.lon) * (index + 1)) / stepCount,
-  }));
+  return Array.from({ length: stepCount }, (_, index) =>
+    interpolatePoint(from, to, (index + 1) / stepCount),
+  );
 }
 
 function splitIntoSections([firstPoint, ...otherPoints]: LatLon[]): LatLon[][] {

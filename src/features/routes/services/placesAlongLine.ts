@@ -1,7 +1,13 @@
 import type { CellId, PlaceService } from '@/features/places';
 import type { LatLon } from '@/platform';
 import type { Place } from '@/shared/api';
-import { createBounds, isWithinBounds, measureDistanceM, POLAND_BOUNDS } from '@/shared/geo';
+import {
+  createBounds,
+  interpolatePoint,
+  isWithinBounds,
+  measureDistanceM,
+  POLAND_BOUNDS,
+} from '@/shared/geo';
 import type { LineIndex, LinePass } from '@/shared/geo/lineIndex';
 import { mapConsecutivePairs } from './routeLine';
 import { MAX_DISTANCE_TO_LINE_M } from './routeRules';
@@ -66,8 +72,7 @@ export function listCorridorCellIds(
 
 function sampleSegment(start: LatLon, end: LatLon): LatLon[] {
   const sampleCount = Math.ceil(measureDistanceM(start, end) / SAMPLE_SPACING_M);
-  return Array.from({ length: sampleCount }, (_, index) => ({
-    lat: start.lat + ((end.lat - start.lat) * index) / sampleCount,
-    lon: start.lon + ((end.lon - start.lon) * index) / sampleCount,
-  }));
+  return Array.from({ length: sampleCount }, (_, index) =>
+    interpolatePoint(start, end, index / sampleCount),
+  );
 }

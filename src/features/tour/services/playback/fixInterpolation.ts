@@ -1,6 +1,6 @@
 import type { LocationFix } from '@/platform';
 import type { TravelMode } from '@/shared/api';
-import { measureDistanceM } from '@/shared/geo';
+import { interpolatePoint, measureDistanceM } from '@/shared/geo';
 import { hasGpsTimedOut } from '../fixRules';
 import { classifyStep, isRecordable } from '../recording/pointFilter';
 
@@ -23,8 +23,7 @@ export function interpolateFixes(
     const fraction = (index + 1) / stepCount;
     return {
       ...to,
-      lat: from.lat + (to.lat - from.lat) * fraction,
-      lon: from.lon + (to.lon - from.lon) * fraction,
+      ...interpolatePoint(from, to, fraction),
       timeMs: Math.round(from.timeMs + (to.timeMs - from.timeMs) * fraction),
     };
   });

@@ -1,4 +1,4 @@
-export { localizePlace } from './services/localizePlace';
+export { findPlaceVersion, localizePlace } from './services/localizePlace';
 export { createNarrationPlayer } from './services/narrationPlayer.service';
 export {
   createNameUtterance,

@@ -1,4 +1,8 @@
 export { createPlaceService } from './services/place.service';
-export { createPlaceFieldSchemas, MAX_DESCRIPTION_LENGTH } from './services/placeForm';
+export {
+  createPlaceFieldSchemas,
+  createTextSchema,
+  MAX_DESCRIPTION_LENGTH,
+} from './services/placeForm';
 export { matchesCategories } from './services/placeQueries';
 export type * from './types';

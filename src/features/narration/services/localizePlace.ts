@@ -1,10 +1,6 @@
 import { zLanguage, type Language, type Place, type PlaceTranslation } from '@/shared/api';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 
-interface PlaceVersion extends PlaceTranslation {
-  language: Language;
-}
-
 interface LocalizedPlace extends PlaceTranslation {
   /** The language of the audio or, without audio, of the description. */
   language: Language;
@@ -12,9 +8,9 @@ interface LocalizedPlace extends PlaceTranslation {
   hasAudioInAnyLanguage: boolean;
 }
 
-function findVersion(place: Place, language: Language): PlaceVersion | undefined {
-  const texts = place.language === language ? place : place.translations[language];
-  return texts && { ...texts, language };
+/** The original or its translation, without a fallback to the other language. */
+export function findPlaceVersion(place: Place, language: Language): PlaceTranslation | undefined {
+  return language === place.language ? place : place.translations[language];
 }
 
 /**
@@ -22,9 +18,10 @@ function findVersion(place: Place, language: Language): PlaceVersion | undefined
  * Audio in another language is used only when there is no description to speak.
  */
 export function localizePlace(place: Place, userLanguage: Language): LocalizedPlace {
-  const versions = [userLanguage, ...zLanguage.options].flatMap(
-    (language) => findVersion(place, language) ?? [],
-  );
+  const versions = [userLanguage, ...zLanguage.options].flatMap((language) => {
+    const version = findPlaceVersion(place, language);
+    return version ? { ...version, language } : [];
+  });
   const described = versions.find(({ description }) => description.trim() !== '');
   const recorded = versions.find(({ audioPath }) => audioPath !== null);
   const audible = !described || recorded?.language === userLanguage ? recorded : undefined;

@@ -15,15 +15,21 @@ interface PlaceFieldSchemas {
   category: z.ZodType<PlaceCategory, PlaceCategory | null>;
 }
 
+export function createTextSchema(maxLength: number, i18n: I18n): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize()
+    .max(maxLength, i18n.t('form.tooLong', { ns: 'places', maxLength }));
+}
+
 /** The rules of a place's fields, with messages in the user's language. */
 export function createPlaceFieldSchemas(i18n: I18n): PlaceFieldSchemas {
   const t = i18n.getFixedT(null, 'places');
-  const createTextSchema = (maxLength: number): z.ZodString =>
-    z.string().trim().normalize().max(maxLength, t('form.tooLong', { maxLength }));
   return {
-    name: createTextSchema(MAX_NAME_LENGTH).min(MIN_NAME_LENGTH, t('form.nameTooShort')),
-    description: createTextSchema(MAX_DESCRIPTION_LENGTH),
-    address: createTextSchema(MAX_ADDRESS_LENGTH),
+    name: createTextSchema(MAX_NAME_LENGTH, i18n).min(MIN_NAME_LENGTH, t('form.nameTooShort')),
+    description: createTextSchema(MAX_DESCRIPTION_LENGTH, i18n),
+    address: createTextSchema(MAX_ADDRESS_LENGTH, i18n),
     category: zPlaceCategory
       .nullable()
       .pipe(z.enum(zPlaceCategory.options, t('form.categoryMissing'))),

@@ -1,4 +1,5 @@
-import type { Language, Place, PlaceTranslation, UpdatePlaceRequest } from '@/shared/api';
+import { findPlaceVersion } from '@/features/narration';
+import type { Language, Place, UpdatePlaceRequest } from '@/shared/api';
 import type { PlaceFields } from '../types';
 
 export interface PlaceChanges extends Partial<PlaceFields> {
@@ -8,11 +9,6 @@ export interface PlaceChanges extends Partial<PlaceFields> {
 
 export function getOtherLanguage(language: Language): Language {
   return language === 'pl' ? 'en' : 'pl';
-}
-
-/** The original or its translation, without a fallback to the other language. */
-export function findPlaceVersion(place: Place, language: Language): PlaceTranslation | undefined {
-  return language === place.language ? place : place.translations[language];
 }
 
 export function getPlaceFields(place: Place): PlaceFields {

@@ -1,19 +1,12 @@
 import type { i18n as I18n } from 'i18next';
 import { z } from 'zod';
-import { createPlaceFieldSchemas } from '@/features/places';
+import { createPlaceFieldSchemas, createTextSchema } from '@/features/places';
 import { zLanguage, zPlaceCategory, type Place } from '@/shared/api';
 import type { LocalFile, PlaceFormValues } from '../types';
 import { getPlaceFields } from './placeContent';
 
 export const MAX_REASON_LENGTH = 500;
 const MAX_CREDIT_LENGTH = 500;
-
-function createTextSchema(maxLength: number, i18n: I18n): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, i18n.t('form.tooLong', { ns: 'places', maxLength }));
-}
 
 export function createReasonFormSchema(i18n: I18n): z.ZodObject<{ reason: z.ZodString }> {
   const missingMessage = i18n.t('reason.missing', { ns: 'review' });

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { findPlaceVersion } from '@/features/narration';
 import { zLanguage, type Place } from '@/shared/api';
 import { AppText, SegmentedControl } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import { useAudioDraft } from '../../hooks/useReviewService';
-import { findPlaceVersion, getOtherLanguage } from '../../services/placeContent';
+import { getOtherLanguage } from '../../services/placeContent';
 import { SectionHeader } from '../SectionHeader';
 import { AudioDraftPanel } from './AudioDraftPanel';
 import { AudioSourceButtons } from './AudioSourceButtons';

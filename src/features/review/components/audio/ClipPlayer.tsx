@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { findPlaceVersion } from '@/features/narration';
 import { usePlacePreview } from '@/features/narration/ui';
 import type { Language, Place } from '@/shared/api';
 import { AppText, Banner, IconButton, ProgressBar } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import { formatTimer } from '@/shared/i18n/format';
-import { findPlaceVersion } from '../../services/placeContent';
 
 interface ClipPlayerProps {
   place: Place;

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText, IconTile } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { MessageRow } from '@/shared/components';
 import type { IconName } from '@/shared/design/icons';
 import { spacing } from '@/shared/design/tokens';
 
@@ -14,27 +14,19 @@ interface ListMessageProps {
 /** An empty state as tall as one row, so that it shows in a collapsed sheet and above a keyboard. */
 export function ListMessage({ icon, title, message, trailing }: ListMessageProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} tone="primary" />
-      <View accessible aria-live="polite" style={styles.text}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="metadata" color="textSecondary">
-          {message}
-        </AppText>
-      </View>
+    <MessageRow
+      isLiveRegion
+      icon={icon}
+      tone="primary"
+      title={title}
+      detail={message}
+      style={styles.row}
+    >
       {trailing}
-    </View>
+    </MessageRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 76,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
-  text: { flex: 1 },
+  row: { minHeight: 76, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

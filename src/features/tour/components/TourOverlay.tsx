@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { AppButton, AppText, Banner, ModalSheet } from '@/shared/components';
+import { AppButton, AppText, Banner, KeepScreenAwake, ModalSheet } from '@/shared/components';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { describeError } from '@/shared/i18n/describeError';
 import { formatKilometres } from '@/shared/i18n/format';
@@ -10,7 +10,6 @@ import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useActiveTour } from '../hooks/useActiveTour';
 import { useTourController } from '../hooks/useTourController';
 import { getTourTitle } from '../utils/tourTitle';
-import { KeepScreenAwake } from './KeepScreenAwake';
 
 /** What a tour needs whichever screen is open. Mount it once, beside the tabs. */
 export function TourOverlay(): ReactElement {

@@ -1,8 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon } from '@/shared/components';
+import { AppText, Icon, KeepScreenAwake } from '@/shared/components';
 import { fontFamilies, spacing } from '@/shared/design/tokens';
 import { formatTimer } from '@/shared/i18n/format';
 import { useCoreServices } from '@/shared/services/useCoreServices';
@@ -14,7 +13,6 @@ export function RecordingTimer({ startedAtMs }: { startedAtMs: number }): ReactE
   const { t } = useTranslation('review');
   const { clock } = useCoreServices().adapters;
   const [elapsedS, setElapsedS] = useState(0);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
     const updateElapsed = (): void =>
@@ -30,6 +28,7 @@ export function RecordingTimer({ startedAtMs }: { startedAtMs: number }): ReactE
       aria-label={t('recording.elapsed', { time })}
       style={styles.timer}
     >
+      <KeepScreenAwake />
       <Icon name="record" size={20} color="error" />
       <AppText variant="section" style={styles.time}>
         {time}

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocationFix } from '@/platform';
-import { Icon } from '@/shared/components';
+import { Icon, MessageRow } from '@/shared/components';
 import { isLocationAvailable } from '@/shared/location/location.service';
 import { useLocationAccess } from '@/shared/location/usePosition';
-import { CheckRow } from './CheckRow';
 
 export function LocationCheck({ position }: { position: LocationFix | null }): ReactElement {
   const { t } = useTranslation('tour', { keyPrefix: 'preparation.location' });
   if (!isLocationAvailable(useLocationAccess())) {
     return (
-      <CheckRow
+      <MessageRow
         icon="crosshairs-off"
         tone="warning"
         title={t('unavailable')}
@@ -20,7 +19,7 @@ export function LocationCheck({ position }: { position: LocationFix | null }): R
   }
   if (!position)
     return (
-      <CheckRow
+      <MessageRow
         icon="crosshairs"
         tone="secondary"
         title={t('searching')}
@@ -28,13 +27,13 @@ export function LocationCheck({ position }: { position: LocationFix | null }): R
       />
     );
   return (
-    <CheckRow
+    <MessageRow
       icon="crosshairs-gps"
       tone="primary"
       title={t('found')}
       detail={t('accuracy', { accuracyM: Math.round(position.accuracyM) })}
     >
       <Icon name="check-circle" size={28} color="primary" />
-    </CheckRow>
+    </MessageRow>
   );
 }

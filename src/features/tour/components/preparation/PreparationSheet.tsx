@@ -4,7 +4,14 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { DownloadProgressRow } from '@/features/offline/ui';
 import { useSettings } from '@/features/settings/ui';
-import { Banner, Card, SheetLayout, StickyBar, SwitchRow } from '@/shared/components';
+import {
+  Banner,
+  Card,
+  KeepScreenAwake,
+  SheetLayout,
+  StickyBar,
+  SwitchRow,
+} from '@/shared/components';
 import { formatKilometres } from '@/shared/i18n/format';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useLocationAccess, usePosition } from '@/shared/location/usePosition';
@@ -13,7 +20,6 @@ import { useTourDownload } from '../../hooks/useTourDownload';
 import { useTourStart } from '../../hooks/useTourStart';
 import type { TourOptions, TourPlan } from '../../types';
 import { getTourTitle } from '../../utils/tourTitle';
-import { KeepScreenAwake } from '../KeepScreenAwake';
 import { AccessNotices } from './AccessNotices';
 import { LocationCheck } from './LocationCheck';
 import { MissingVoiceNotice } from './MissingVoiceNotice';

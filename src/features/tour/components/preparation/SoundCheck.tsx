@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNarrationPlayer } from '@/features/narration/ui';
-import { AppButton } from '@/shared/components';
+import { AppButton, MessageRow } from '@/shared/components';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
-import { CheckRow } from './CheckRow';
 
 export function SoundCheck(): ReactElement {
   const { t } = useTranslation('tour', { keyPrefix: 'preparation.sound' });
@@ -15,7 +14,7 @@ export function SoundCheck(): ReactElement {
 
   const action = soundTest.isPending ? 'stop' : 'play';
   return (
-    <CheckRow
+    <MessageRow
       icon="volume-high"
       tone={hasFailed ? 'warning' : 'neutral'}
       title={t('title')}
@@ -28,6 +27,6 @@ export function SoundCheck(): ReactElement {
         size="small"
         onPress={soundTest.isPending ? stopPreview : soundTest.runAction}
       />
-    </CheckRow>
+    </MessageRow>
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getAdapter } from 'axios';
 import { createRouteService } from '@/features/routes';
-import { createRouteCopy } from '@/features/routes/services/routeRules';
+import { createRouteCopy } from '@/features/routes/services/routeConstructors';
 import { createSyncQueue } from '@/features/sync';
 import { createCoreServices } from '@/shared/services/coreServices';
 import { createStandInAdapters } from '../dev/standIns/createStandInAdapters';

@@ -34,13 +34,16 @@ export interface RouteSharing {
   /** Resolves to the link's URL, which stays the same until it is revoked. */
   shareRoute(routeId: string): Promise<string>;
   revokeShareLink(routeId: string): Promise<void>;
+}
+
+export interface RouteCuration {
   /** Turns a curator's own route into a curated one. */
   publishRoute(routeId: string, texts: RouteTexts): Promise<void>;
   /** Turns a curated route into the curator's own. */
   withdrawRoute(routeId: string): Promise<void>;
 }
 
-export interface RouteService extends RouteWriter, RouteSharing {
+export interface RouteService extends RouteWriter, RouteSharing, RouteCuration {
   store: StoreApi<RouteState>;
   restoreState(): Promise<void>;
   /** Replaces the stored routes with the server's, except those with unsent changes. */

@@ -5,9 +5,9 @@ import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { reduceEditHistory } from '../services/editHistory';
 import { createLegPlanner, type DraftStop } from '../services/legPlanner';
+import { toRouteStop } from '../services/routeConstructors';
 import { applyDraft } from '../services/routeDraft';
 import type { RouteGeometry } from '../services/routeLine';
-import { toRouteStop } from '../services/routeRules';
 import { useNameForm } from './useNameForm';
 
 interface RouteEditor {

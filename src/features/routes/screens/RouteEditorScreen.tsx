@@ -6,8 +6,8 @@ import { useCoreServices } from '@/shared/services/useCoreServices';
 import { RouteEditorForm } from '../components/editor/RouteEditorForm';
 import { MissingRoute } from '../components/MissingRoute';
 import { useRouteService } from '../hooks/useRouteService';
+import { createRouteCopy } from '../services/routeConstructors';
 import { createEmptyRoute } from '../services/routeDraft';
-import { createRouteCopy } from '../services/routeRules';
 
 export function RouteEditorScreen({
   route: { params },

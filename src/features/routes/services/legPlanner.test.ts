@@ -2,8 +2,8 @@ import { measureDistanceM } from '@/shared/geo';
 import { createPoint } from '@test/gpxFiles';
 import { createPlace, createRoute } from '@test/records';
 import { createLegPlanner } from './legPlanner';
+import { toRouteStop } from './routeConstructors';
 import { createLeg, decodeRouteLine, listRouteLegs } from './routeLine';
-import { toRouteStop } from './routeRules';
 
 function createStop(eastM, northM = 0) {
   return toRouteStop(createPlace(createPoint(eastM, northM)));

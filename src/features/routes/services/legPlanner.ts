@@ -1,9 +1,10 @@
 import type { Route, RouteLeg, RouteStop } from '@/shared/api';
 import { decodePolyline, measureLineLengthM } from '@/shared/geo';
 import { createLineIndex } from '@/shared/geo/lineIndex';
+import { mapConsecutivePairs } from '@/shared/utils/arrays';
 import { getVertexPosition, splitLineAtStops, type LinePosition } from './lineSplitting';
 import { findStopPass } from './placesAlongLine';
-import { createLeg, decodeRouteLine, mapConsecutivePairs, type RouteGeometry } from './routeLine';
+import { createLeg, decodeRouteLine, type RouteGeometry } from './routeLine';
 
 export interface DraftStop {
   stop: RouteStop;

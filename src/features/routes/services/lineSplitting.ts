@@ -1,7 +1,8 @@
 import type { LatLon } from '@/platform';
 import type { RouteLeg } from '@/shared/api';
 import type { LinePass } from '@/shared/geo/lineIndex';
-import { createLeg, mapConsecutivePairs, type RouteGeometry } from './routeLine';
+import { mapConsecutivePairs } from '@/shared/utils/arrays';
+import { createLeg, type RouteGeometry } from './routeLine';
 
 export type LinePosition = Omit<LinePass, 'distanceToLineM'>;
 

@@ -9,7 +9,7 @@ import {
   POLAND_BOUNDS,
 } from '@/shared/geo';
 import type { LineIndex, LinePass } from '@/shared/geo/lineIndex';
-import { mapConsecutivePairs } from './routeLine';
+import { mapConsecutivePairs } from '@/shared/utils/arrays';
 import { MAX_DISTANCE_TO_LINE_M } from './routeRules';
 
 // The two directions of one road differ by its width and by GPS error.

@@ -4,6 +4,7 @@ import { createRouteStore, selectRoute } from '../store/routeStore';
 import type { RouteService } from '../types';
 import { createRouteRepository, CURATED_COLLECTION, SHARED_COLLECTION } from './route.repository';
 import type { RouteDependencies } from './routeContext';
+import { createRouteCuration } from './routeCuration';
 import { getVisibleRoute } from './routeRecord';
 import { refreshRoutes, refreshRoutesInBackground } from './routeRefresh';
 import { createRouteSharing } from './routeSharing';
@@ -46,6 +47,7 @@ export function createRouteService(dependencies: RouteDependencies): RouteServic
   return {
     ...createRouteWriter(context),
     ...createRouteSharing(context),
+    ...createRouteCuration(context),
     store,
 
     async restoreState() {

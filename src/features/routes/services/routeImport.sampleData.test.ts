@@ -4,6 +4,7 @@ import { readdirSync } from 'node:fs';
 import { getAdapter } from 'axios';
 import { measureDistanceM, measureBearingDeg, measureLineLengthM, movePoint } from '@/shared/geo';
 import { createLineIndex } from '@/shared/geo/lineIndex';
+import { mapConsecutivePairs } from '@/shared/utils/arrays';
 import { startServices } from '@test/createTestServices';
 import { startDevServer } from '@test/devServer';
 import { getSampleDataPath, readSampleData } from '@test/sampleData';
@@ -13,7 +14,6 @@ import { createPickedFile } from '../../../../dev/standIns/standInDialogs';
 import { parseGpx } from './gpx/parseGpx';
 import { findPlacesAlongLine, listCorridorCellIds } from './placesAlongLine';
 import { createImportedRoute, readGpxLines, selectStops } from './routeImport';
-import { mapConsecutivePairs } from './routeLine';
 
 const STAGE_FILE_NAMES = readdirSync(getSampleDataPath('eurovelo')).filter((name) =>
   name.endsWith('.gpx'),

@@ -5,8 +5,9 @@ import { GpxError } from './gpx/GpxError';
 import { assertGpxSize, parseGpx } from './gpx/parseGpx';
 import { splitLineAtStops } from './lineSplitting';
 import type { PlaceAlongLine } from './placesAlongLine';
+import { toRouteStop } from './routeConstructors';
 import { applyDraft, createEmptyRoute } from './routeDraft';
-import { MAX_STOP_COUNT, toRouteStop, truncateName } from './routeRules';
+import { MAX_STOP_COUNT, truncateName } from './routeRules';
 import { simplifyTrack } from './trackSimplification';
 
 export interface ImportedLine {

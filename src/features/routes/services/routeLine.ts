@@ -27,10 +27,3 @@ export function createLeg(points: LatLon[], source: RouteLeg['source']): RouteLe
     source,
   };
 }
-
-export function mapConsecutivePairs<Item, Result>(
-  items: readonly Item[],
-  mapPair: (first: Item, second: Item) => Result,
-): Result[] {
-  return items.slice(1).map((item, index) => mapPair(items[index] as Item, item));
-}

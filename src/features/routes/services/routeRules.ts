@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import { z } from 'zod';
-import type { Place, Route, RouteStop, TravelMode } from '@/shared/api';
+import type { Route, RouteStop } from '@/shared/api';
 
 export const MIN_STOP_COUNT = 2;
 export const MAX_STOP_COUNT = 50;
@@ -10,9 +10,6 @@ export const MAX_DISTANCE_TO_LINE_M = 500;
 
 const MIN_NAME_LENGTH = 2;
 const MAX_NAME_LENGTH = 80;
-const SPEED_KMH: Record<TravelMode, number> = { walk: 4.5, bike: 15 };
-const STOP_DURATION_S = 120;
-const ESTIMATE_STEP_S = 300;
 
 export function createNameSchema(i18n: I18n): z.ZodString {
   const message = i18n.t('form.nameLength', {
@@ -35,15 +32,6 @@ export function hasEnoughStops(stops: RouteStop[]): boolean {
   return new Set(stops.map(({ id }) => id)).size >= MIN_STOP_COUNT;
 }
 
-export function estimateDurationS({ distanceM, mode, stops }: Route): number {
-  const durationS = distanceM / (SPEED_KMH[mode] / 3.6) + stops.length * STOP_DURATION_S;
-  return Math.round(durationS / ESTIMATE_STEP_S) * ESTIMATE_STEP_S;
-}
-
-export function sumAudioDurationS({ stops }: Route): number {
-  return stops.reduce((sumS, stop) => sumS + (stop.audioDurationS ?? 0), 0);
-}
-
 /** Compares what a user edits. The server derives or recalculates the other fields. */
 export function hasSameContent(first: Route, second: Route): boolean {
   return (
@@ -51,28 +39,4 @@ export function hasSameContent(first: Route, second: Route): boolean {
     first.mode === second.mode &&
     first.stopIds.join() === second.stopIds.join()
   );
-}
-
-export function toRouteStop(place: Place): RouteStop {
-  const { id, name, language, category, lat, lon, photoPath, audioDurationS } = place;
-  const translations = Object.fromEntries(
-    Object.entries(place.translations).map(([key, text]) => [key, { name: text.name }]),
-  );
-  return {
-    id,
-    name,
-    language,
-    translations,
-    category,
-    lat,
-    lon,
-    photoPath,
-    audioDurationS,
-    isAvailable: true,
-  };
-}
-
-/** An unsaved copy. Saving sets its owner. */
-export function createRouteCopy(source: Route, id: string): Route {
-  return { ...source, id, isCurated: false, sourceRouteId: source.id, shareToken: null };
 }

@@ -2,6 +2,7 @@ import type { Route } from '@/shared/api';
 import { getLanguage } from '@/shared/i18n/format';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import type { RouteWriter } from '../types';
+import { createRouteCopy } from './routeConstructors';
 import { requireAccountId, type RouteContext } from './routeContext';
 import {
   getLatestRoute,
@@ -10,7 +11,7 @@ import {
   type RouteEdit,
   type RouteRecord,
 } from './routeRecord';
-import { createRouteCopy, hasSameContent, truncateName } from './routeRules';
+import { hasSameContent, truncateName } from './routeRules';
 
 export function createRouteWriter(context: RouteContext): RouteWriter {
   const { adapters, repository, syncQueue } = context;

@@ -9,7 +9,7 @@ import { radii, spacing } from '@/shared/design/tokens';
 import { formatDuration, toDurationQuantity, toKilometreQuantity } from '@/shared/i18n/format';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
 import { useLanguage } from '@/shared/i18n/useLanguage';
-import { estimateDurationS, sumAudioDurationS } from '../../services/routeRules';
+import { estimateDurationS, sumAudioDurationS } from '../../services/routeEstimates';
 
 const MIN_SHOWN_AUDIO_DURATION_S = 60;
 

@@ -5,7 +5,7 @@ import type { Route } from '@/shared/api';
 import { AppButton, Banner } from '@/shared/components';
 import { useCoreServices } from '@/shared/services/useCoreServices';
 import { useRouteSave } from '../../hooks/useRouteSave';
-import { createRouteCopy } from '../../services/routeRules';
+import { createRouteCopy } from '../../services/routeConstructors';
 import { RouteDetailLayout, type DownloadButtonSlot } from './RouteDetailLayout';
 
 /** The read-only detail of a route that was opened from a link. */

@@ -9,7 +9,7 @@ import { spacing } from '@/shared/design/tokens';
 import { formatKilometres, formatQuantity, toDurationQuantity } from '@/shared/i18n/format';
 import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
-import { estimateDurationS } from '../../services/routeRules';
+import { estimateDurationS } from '../../services/routeEstimates';
 import { RouteCover } from './RouteCover';
 
 interface RouteCardProps {

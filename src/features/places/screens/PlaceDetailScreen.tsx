@@ -5,10 +5,10 @@ import { EmptyState, ErrorState, IconButton, Screen } from '@/shared/components'
 import { createThemedStyles, FLOATING_SHADOW } from '@/shared/design/theme';
 import { radii, spacing } from '@/shared/design/tokens';
 import type { RootScreenProps } from '@/shared/navigation/screenParams';
-import { PlaceContent } from '../components/PlaceDetail/PlaceContent';
-import { PlaceMapHeader } from '../components/PlaceDetail/PlaceMapHeader';
-import { PlaceSkeleton } from '../components/PlaceDetail/PlaceSkeleton';
-import { PreviewBar } from '../components/PlaceDetail/PreviewBar';
+import { PlaceContent } from '../components/detail/PlaceContent';
+import { PlaceMapHeader } from '../components/detail/PlaceMapHeader';
+import { PlaceSkeleton } from '../components/detail/PlaceSkeleton';
+import { PreviewBar } from '../components/detail/PreviewBar';
 import { usePlaceDetail } from '../hooks/usePlaceDetail';
 
 export function PlaceDetailScreen({

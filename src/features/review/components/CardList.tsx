@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/shared/design/tokens';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import type { RefreshState } from '@/shared/hooks/useRefresh';
-import { StaleListBanner } from './refreshStates';
+import { StaleListBanner } from './StaleListBanner';
 
 type CardListProps<Item> = Pick<
   FlatListProps<Item>,

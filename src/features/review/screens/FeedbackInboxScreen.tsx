@@ -8,8 +8,8 @@ import { useRefresh } from '@/shared/hooks/useRefresh';
 import { CardList } from '../components/CardList';
 import { CuratorGate } from '../components/CuratorGate';
 import { FeedbackCard } from '../components/FeedbackCard';
-import { LoadPlaceholder } from '../components/refreshStates';
-import { InboxSkeleton } from '../components/skeletons';
+import { LoadPlaceholder } from '../components/LoadPlaceholder';
+import { InboxSkeleton } from '../components/Skeletons';
 import { useReviewService, useReviewState } from '../hooks/useReviewService';
 
 const FILTERS = ['open', 'resolved'] as const;

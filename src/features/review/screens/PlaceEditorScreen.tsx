@@ -5,8 +5,8 @@ import { useRefresh } from '@/shared/hooks/useRefresh';
 import type { RootScreenProps } from '@/shared/navigation/screenParams';
 import { CuratorGate } from '../components/CuratorGate';
 import { EditorForm } from '../components/editor/EditorForm';
-import { LoadPlaceholder } from '../components/refreshStates';
-import { EditorSkeleton } from '../components/skeletons';
+import { LoadPlaceholder } from '../components/LoadPlaceholder';
+import { EditorSkeleton } from '../components/Skeletons';
 import { useReviewService, useReviewState } from '../hooks/useReviewService';
 
 function EditorContent({ placeId }: { placeId: string }): ReactElement {

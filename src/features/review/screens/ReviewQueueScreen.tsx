@@ -10,8 +10,8 @@ import { CuratorGate } from '../components/CuratorGate';
 import { PendingBadge } from '../components/PendingBadge';
 import { LastDecisionBar } from '../components/queue/LastDecisionBar';
 import { QueueList } from '../components/queue/QueueList';
-import { LoadPlaceholder } from '../components/refreshStates';
-import { QueueSkeleton } from '../components/skeletons';
+import { LoadPlaceholder } from '../components/LoadPlaceholder';
+import { QueueSkeleton } from '../components/Skeletons';
 import { useReviewService, useReviewState } from '../hooks/useReviewService';
 
 function QueueContent(): ReactElement {

@@ -11,7 +11,7 @@ import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useActiveTour } from '../hooks/useActiveTour';
 import { useElapsedS } from '../hooks/useElapsedS';
 import type { ActiveTour } from '../types';
-import { getTourTitle } from '../utils/tourTitle';
+import { getTourTitle } from '../services/tourTitle';
 
 /** Sits above the tab bar during a tour and leads back to it. */
 export function TourBar(): ReactElement | null {

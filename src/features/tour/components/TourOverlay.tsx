@@ -9,7 +9,7 @@ import { useLanguage } from '@/shared/i18n/useLanguage';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useActiveTour } from '../hooks/useActiveTour';
 import { useTourController } from '../hooks/useTourController';
-import { getTourTitle } from '../utils/tourTitle';
+import { getTourTitle } from '../services/tourTitle';
 
 /** What a tour needs whichever screen is open. Mount it once, beside the tabs. */
 export function TourOverlay(): ReactElement {

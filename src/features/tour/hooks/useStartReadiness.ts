@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Download } from '@/features/offline';
 import { useCoreServices } from '@/shared/services/useCoreServices';
-import { getStartReadiness, type StartReadiness } from '../utils/startReadiness';
+import { getStartReadiness, type StartReadiness } from '../services/startReadiness';
 
 // On a weak signal a download neither finishes nor fails. Speech covers the missing clips.
 const DOWNLOAD_WAIT_TIMEOUT_MS = 15_000;

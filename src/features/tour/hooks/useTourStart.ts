@@ -6,7 +6,7 @@ import { isLocationAvailable, type LocationService } from '@/shared/location/loc
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useCoreServices } from '@/shared/services/useCoreServices';
 import type { TourOptions } from '../types';
-import type { StartReadiness } from '../utils/startReadiness';
+import type { StartReadiness } from '../services/startReadiness';
 import { useTourController } from './useTourController';
 
 interface TourStart {

@@ -6,7 +6,7 @@ import { modeIcons } from '@/shared/design/icons';
 import { createFloatingStyle, createThemedStyles } from '@/shared/design/theme';
 import { heights, radii, spacing } from '@/shared/design/tokens';
 import type { ActiveTour } from '../../types';
-import { getTourTitle } from '../../utils/tourTitle';
+import { getTourTitle } from '../../services/tourTitle';
 
 export const TourStatusLabel = memo(function TourStatusLabel({
   plan,

@@ -19,7 +19,7 @@ import { useStartReadiness } from '../../hooks/useStartReadiness';
 import { useTourDownload } from '../../hooks/useTourDownload';
 import { useTourStart } from '../../hooks/useTourStart';
 import type { TourOptions, TourPlan } from '../../types';
-import { getTourTitle } from '../../utils/tourTitle';
+import { getTourTitle } from '../../services/tourTitle';
 import { AccessNotices } from './AccessNotices';
 import { LocationCheck } from './LocationCheck';
 import { MissingVoiceNotice } from './MissingVoiceNotice';

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, OfflineBanner } from '@/shared/components';
-import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { EmptyState, ErrorState } from '@/shared/components';
 import type { RefreshState } from '@/shared/hooks/useRefresh';
 import { useSignInAction } from '@/shared/hooks/useSignInAction';
-import { ErrorBanner } from './ErrorBanner';
 
 interface LoadPlaceholderProps {
   refresh: RefreshState;
@@ -31,14 +29,5 @@ export function LoadPlaceholder({
       message={t('api.unauthenticated')}
       action={signInAction}
     />
-  );
-}
-
-/** Explains why a loaded list may be out of date. */
-export function StaleListBanner({ refresh }: { refresh: RefreshState }): ReactElement {
-  const { t } = useTranslation('review');
-  if (!useIsOnline()) return <OfflineBanner message={t('list.offline')} />;
-  return (
-    <ErrorBanner title={t('list.stale')} error={refresh.error} onRetry={refresh.retryRefresh} />
   );
 }

@@ -20,16 +20,3 @@ export function ReviewQueueRow(): ReactElement {
     />
   );
 }
-
-export function FeedbackInboxRow(): ReactElement {
-  const { t } = useTranslation('review');
-  const navigation = useRootNavigation();
-  return (
-    <ListRow
-      icon="inbox-outline"
-      title={t('inbox.title')}
-      hasChevron
-      onPress={() => navigation.navigate('FeedbackInbox')}
-    />
-  );
-}

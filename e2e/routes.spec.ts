@@ -1,5 +1,5 @@
 import { movePoint } from '@/shared/geo';
-import { createLargeGpxText } from '../test/gpxFiles';
+import { createLargeGpxText } from '../test/routes/gpxFiles';
 import { createRouteSteps } from './routeSteps';
 import { createEmail, expect, getSeedPlace, test } from './support';
 

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { getSampleDataPath, readSampleData } from '@test/sampleData';
-import { createTouringDay } from '@test/touringDay';
+import { createTouringDay } from '@test/tour/touringDay';
 import { parseGpx } from '@/features/routes';
 import { createBounds, isWithinBounds, measureLineLengthM } from '@/shared/geo';
 import { createLineIndex } from '@/shared/geo/lineIndex';

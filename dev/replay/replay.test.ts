@@ -1,4 +1,4 @@
-import { getPoint, HOUR_MS } from '@test/tourDriver';
+import { getPoint, HOUR_MS } from '@test/tour/tourDriver';
 import { toCoordinates } from '@/shared/geo';
 import { parsePlaces } from './placesFile';
 import { parseReplayOptions } from './replayOptions';

@@ -1,5 +1,5 @@
 import { decodeRouteLine } from '@/features/routes/services/routeLine';
-import { createGpxText, createTrackXml } from '../../test/gpxFiles';
+import { createGpxText, createTrackXml } from '../../test/routes/gpxFiles';
 import { createRouteSteps } from '../routeSteps';
 import { createEmail, CURATOR_EMAIL, getSeedPlace, test } from '../support';
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createPoint } from '@test/gpxFiles';
+import { createPoint } from '@test/routes/gpxFiles';
 import { createLineIndex } from './lineIndex';
 import { measureDistanceM } from './point';
 

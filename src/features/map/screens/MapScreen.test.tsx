@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { movePoint, POLAND_BOUNDS } from '@/shared/geo';
 import { createTestServices } from '@test/createTestServices';
 import { pressButton } from '@test/interactions';
-import { getOverlay, listPinLabels, moveMap } from '@test/mapInteractions';
+import { getOverlay, listPinLabels, moveMap } from '@test/places/mapInteractions';
 import { createErrorReply, createPage } from '@test/mockApi';
-import { createPlaceReplies } from '@test/placeServiceSetup';
+import { createPlaceReplies } from '@test/places/placeServiceSetup';
 import { createPlace, createProfile, MAIN_SQUARE } from '@test/records';
 import { renderApp } from '@test/renderApp';
 

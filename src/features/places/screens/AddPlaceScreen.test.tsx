@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CameraPermissionError } from '@/platform';
 import { movePoint } from '@/shared/geo';
 import { pressButton } from '@test/interactions';
-import { listPinLabels } from '@test/mapInteractions';
+import { listPinLabels } from '@test/places/mapInteractions';
 import { createErrorReply } from '@test/mockApi';
-import { createPlaceReplies, DRAFT_PHOTO } from '@test/placeServiceSetup';
+import { createPlaceReplies, DRAFT_PHOTO } from '@test/places/placeServiceSetup';
 import { createPlace, createProfile, MAIN_SQUARE } from '@test/records';
 import { renderApp } from '@test/renderApp';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '@test/interactions';
 import { createErrorReply, createPage } from '@test/mockApi';
-import { createPlaceDraft, createPlaceReplies, DRAFT_PHOTO } from '@test/placeServiceSetup';
+import { createPlaceDraft, createPlaceReplies, DRAFT_PHOTO } from '@test/places/placeServiceSetup';
 import { createPlace, createProfile } from '@test/records';
 import { renderApp } from '@test/renderApp';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { movePoint } from '@/shared/geo';
 import { createTestServices } from '@test/createTestServices';
 import { pressButton } from '@test/interactions';
-import { createPlaceReplies } from '@test/placeServiceSetup';
+import { createPlaceReplies } from '@test/places/placeServiceSetup';
 import { createPlace, createProfile } from '@test/records';
 import { renderApp } from '@test/renderApp';
 

@@ -1,7 +1,7 @@
 import { StorageFullError } from '@/platform';
 import { createBounds } from '@/shared/geo';
 import { createErrorReply, createPage } from '@test/mockApi';
-import { setUpPlaceService } from '@test/placeServiceSetup';
+import { setUpPlaceService } from '@test/places/placeServiceSetup';
 import { createPlace, MAIN_SQUARE } from '@test/records';
 
 const MAX_AGE_MS = 15 * 60_000;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import storedFiles from '@test/fixtures/places/files.v1.json';
 import storedSubmission from '@test/fixtures/places/submission.v1.json';
-import { setUpPlaceService } from '@test/placeServiceSetup';
+import { setUpPlaceService } from '@test/places/placeServiceSetup';
 import { createProfile } from '@test/records';
 
 const profile = createProfile({ id: 'contributor' });

@@ -1,6 +1,6 @@
 import { movePoint } from '@/shared/geo';
 import { createPage } from '@test/mockApi';
-import { setUpPlaceService } from '@test/placeServiceSetup';
+import { setUpPlaceService } from '@test/places/placeServiceSetup';
 import { createPlace, createProfile, MAIN_SQUARE } from '@test/records';
 
 const LATER_TIMESTAMP = '2027-02-01T10:00:00.000Z';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { createBounds, measureDistanceM, movePoint } from '@/shared/geo';
-import { setUpPlaceService } from '@test/placeServiceSetup';
+import { setUpPlaceService } from '@test/places/placeServiceSetup';
 import { createPlace, MAIN_SQUARE } from '@test/records';
 
 const CELL_CORNER = { lat: 50, lon: 20 };

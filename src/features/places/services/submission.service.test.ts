@@ -1,5 +1,5 @@
 import { createErrorReply } from '@test/mockApi';
-import { createPlaceDraft, DRAFT_PHOTO, setUpPlaceService } from '@test/placeServiceSetup';
+import { createPlaceDraft, DRAFT_PHOTO, setUpPlaceService } from '@test/places/placeServiceSetup';
 import { createProfile } from '@test/records';
 
 const profile = createProfile();

@@ -1,6 +1,6 @@
 import { createBounds, POLAND_BOUNDS } from '@/shared/geo';
 import { createPage } from '@test/mockApi';
-import { setUpPlaceService } from '@test/placeServiceSetup';
+import { setUpPlaceService } from '@test/places/placeServiceSetup';
 import { createPlace, MAIN_SQUARE } from '@test/records';
 import { loadViewport } from './viewport.service';
 

@@ -1,4 +1,4 @@
-import { createCuratorApp, UNAVAILABLE_REPLY } from '@test/curatorApp';
+import { createCuratorApp, UNAVAILABLE_REPLY } from '@test/review/curatorApp';
 import { pressButton } from '@test/interactions';
 import { createPage } from '@test/mockApi';
 import { createPlace } from '@test/records';

@@ -1,4 +1,4 @@
-import { createCuratorApp, createPendingPlace, UNAVAILABLE_REPLY } from '@test/curatorApp';
+import { createCuratorApp, createPendingPlace, UNAVAILABLE_REPLY } from '@test/review/curatorApp';
 import { pressButton } from '@test/interactions';
 import { createErrorReply, createPage } from '@test/mockApi';
 import { createPlace, createProfile } from '@test/records';

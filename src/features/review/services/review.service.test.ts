@@ -3,7 +3,7 @@ import {
   createCuratorApp,
   createPendingPlace,
   UNAVAILABLE_REPLY,
-} from '@test/curatorApp';
+} from '@test/review/curatorApp';
 import { createPage } from '@test/mockApi';
 import { createPlace } from '@test/records';
 import { createPickedFile } from '../../../../dev/standIns/standInDialogs';

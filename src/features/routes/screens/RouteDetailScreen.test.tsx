@@ -3,7 +3,7 @@ import { pressButton } from '@test/interactions';
 import { createErrorReply } from '@test/mockApi';
 import { createProfile, createRoute } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { renderRouteScreen } from '@test/renderRouteScreen';
+import { renderRouteScreen } from '@test/routes/renderRouteScreen';
 
 const profile = createProfile();
 const curatedRoute = createRoute();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton } from '@test/interactions';
 import { createErrorReply, createPage } from '@test/mockApi';
 import { createPlace, createProfile, createRoute } from '@test/records';
-import { renderRouteScreen } from '@test/renderRouteScreen';
+import { renderRouteScreen } from '@test/routes/renderRouteScreen';
 
 const profile = createProfile();
 const places = ['Gate', 'Square', 'Castle'].map((name) => createPlace({ name }));

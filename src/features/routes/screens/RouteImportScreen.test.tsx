@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { encodePolyline } from '@/shared/geo';
-import { createGpxText, createPoint, createTrackXml } from '@test/gpxFiles';
+import { createGpxText, createPoint, createTrackXml } from '@test/routes/gpxFiles';
 import { pressButton } from '@test/interactions';
 import { createPage } from '@test/mockApi';
 import { createPlace, createProfile } from '@test/records';

@@ -1,5 +1,5 @@
 import { measureDistanceM } from '@/shared/geo';
-import { createPoint } from '@test/gpxFiles';
+import { createPoint } from '@test/routes/gpxFiles';
 import { createPlace, createRoute } from '@test/records';
 import { createLegPlanner } from './legPlanner';
 import { toRouteStop } from './routeConstructors';

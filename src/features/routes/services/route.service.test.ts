@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { createErrorReply, createMockApi, createPage } from '@test/mockApi';
 import { createProfile, createRoute } from '@test/records';
-import { startRouteDevice } from '@test/routeDevice';
+import { startRouteDevice } from '@test/routes/routeDevice';
 import { createStandInAdapters } from '../../../../dev/standIns/createStandInAdapters';
 
 const profile = createProfile();

@@ -1,6 +1,6 @@
 import { measureLineLengthM } from '@/shared/geo';
 import { createLineIndex } from '@/shared/geo/lineIndex';
-import { createGpxText, createPoint, createTrackXml } from '@test/gpxFiles';
+import { createGpxText, createPoint, createTrackXml } from '@test/routes/gpxFiles';
 import { createPlace } from '@test/records';
 import { createPickedFile } from '../../../../dev/standIns/standInDialogs';
 import { MAX_GPX_SIZE_BYTES } from './gpx/parseGpx';

@@ -1,5 +1,5 @@
 import { startDevServer } from '@test/devServer';
-import { connectRouteDevice } from '@test/routeDevice';
+import { connectRouteDevice } from '@test/routes/routeDevice';
 
 let server;
 let session;

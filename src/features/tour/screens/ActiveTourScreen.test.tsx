@@ -1,7 +1,7 @@
 import { pressButton } from '@test/interactions';
 import { createRoute } from '@test/records';
 import { renderApp } from '@test/renderApp';
-import { createPlaceAt, getPoint, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, startTour } from '@test/tour/tourDriver';
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 

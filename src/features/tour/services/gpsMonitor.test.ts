@@ -1,4 +1,4 @@
-import { getPoint, HOUR_MS, MINUTE_MS, startTour } from '@test/tourDriver';
+import { getPoint, HOUR_MS, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 
 async function recordTrack(prepareApp) {
   const app = await startTour();

@@ -1,4 +1,4 @@
-import { createPlaceAt, launchApp, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, launchApp, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 
 test.each([{ foreground: 'denied' }, { isServiceEnabled: false }])(
   'a tour does not start with access=%j',

@@ -1,5 +1,5 @@
 import { createProfile, createRoute } from '@test/records';
-import { createPlaceAt, getPoint, launchApp, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, launchApp, startTour } from '@test/tour/tourDriver';
 import { StorageFullError } from '@/platform';
 import { decodePolyline, measureLineLengthM } from '@/shared/geo';
 import { createLineIndex } from '@/shared/geo/lineIndex';

@@ -6,7 +6,7 @@ import {
   launchApp,
   MINUTE_MS,
   startTour,
-} from '@test/tourDriver';
+} from '@test/tour/tourDriver';
 import { createAppServices } from '@/createAppServices';
 import { restartProcess } from '../../../../dev/standIns/restartProcess';
 

@@ -3,7 +3,7 @@ import {
   createCuratorApp,
   createPendingPlace,
   UNAVAILABLE_REPLY,
-} from '@test/curatorApp';
+} from '@test/review/curatorApp';
 import { pressButton } from '@test/interactions';
 import { createErrorReply } from '@test/mockApi';
 import { renderApp } from '@test/renderApp';

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createGpxText, createTrackXml } from '@test/gpxFiles';
+import { createGpxText, createTrackXml } from '@test/routes/gpxFiles';
 import { GpxError } from './GpxError';
 import { MAX_GPX_SIZE_BYTES, parseGpx } from './parseGpx';
 

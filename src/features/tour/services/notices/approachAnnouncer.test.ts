@@ -1,5 +1,5 @@
 import { createRoute } from '@test/records';
-import { createPlaceAt, getPoint, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 
 const abbey = createPlaceAt('Abbey', 1000, 300);
 

@@ -1,4 +1,4 @@
-import { createPlaceAt, listOutcomes, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, listOutcomes, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 
 const places = [createPlaceAt('Gate', 10), createPlaceAt('Tower', 20)];
 

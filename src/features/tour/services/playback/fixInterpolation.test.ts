@@ -1,4 +1,4 @@
-import { createPlaceAt, getPoint, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, startTour } from '@test/tour/tourDriver';
 
 /** Both fixes are more than 80 m from the place. */
 async function passBetweenFixes({ offsetM = 60, intervalMs = 30_000, accuracyM = 10 } = {}) {

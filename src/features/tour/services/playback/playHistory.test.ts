@@ -1,5 +1,5 @@
 import { createRoute } from '@test/records';
-import { createPlaceAt, getPoint, HOUR_MS, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, HOUR_MS, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 import { createBounds } from '@/shared/geo';
 
 const places = [createPlaceAt('Gate', 0, 70), createPlaceAt('Tower', 5000)];

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { createRoute } from '@test/records';
-import { createPlaceAt, getPoint, listOutcomes, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, listOutcomes, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 
 const fivePlaces = ['A', 'B', 'C', 'D', 'E'].map((name, index) =>
   createPlaceAt(name, 0, 10 * (index + 1)),

@@ -1,4 +1,4 @@
-import { createPlaceAt, getPoint, HOUR_MS, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, HOUR_MS, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 
 async function startAutoPause(options) {
   const app = await startTour(options);

@@ -1,4 +1,4 @@
-import { getPoint } from '@test/tourDriver';
+import { getPoint } from '@test/tour/tourDriver';
 import { createSeededRandom } from '../../../../../dev/replay/seededRandom';
 import { sampleLine } from '../../../../../dev/replay/trackFixes';
 import { createTrackRecorder } from './trackRecorder';

@@ -1,5 +1,5 @@
 import { createRoute } from '@test/records';
-import { createPlaceAt, getPoint, MINUTE_MS, startTour } from '@test/tourDriver';
+import { createPlaceAt, getPoint, MINUTE_MS, startTour } from '@test/tour/tourDriver';
 import { encodePolyline } from '@/shared/geo';
 
 const stops = [createPlaceAt('A', 0), createPlaceAt('B', 800), createPlaceAt('C', 1600)];

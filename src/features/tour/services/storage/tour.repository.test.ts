@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import fixture from '@test/fixtures/tour/storage.v1.json';
-import { createPlaceAt, launchApp, MINUTE_MS } from '@test/tourDriver';
+import { createPlaceAt, launchApp, MINUTE_MS } from '@test/tour/tourDriver';
 
 async function launchWithStorage(replacedTexts = {}) {
   const app = await launchApp({ places: [createPlaceAt('Tower', 0)] });

@@ -1,10 +1,10 @@
 import { getMetresPerDegreeLon, METRES_PER_DEGREE_LAT } from '@/shared/geo';
-import { createCatalogAdapter } from '../dev/replay/simulatedApp';
-import { sampleLine } from '../dev/replay/trackFixes';
-import { createStandInAdapters } from '../dev/standIns/createStandInAdapters';
-import { restartProcess } from '../dev/standIns/restartProcess';
-import { startServices } from './createTestServices';
-import { createPlace, MAIN_SQUARE } from './records';
+import { createCatalogAdapter } from '../../dev/replay/simulatedApp';
+import { sampleLine } from '../../dev/replay/trackFixes';
+import { createStandInAdapters } from '../../dev/standIns/createStandInAdapters';
+import { restartProcess } from '../../dev/standIns/restartProcess';
+import { startServices } from '../createTestServices';
+import { createPlace, MAIN_SQUARE } from '../records';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -15,7 +15,9 @@ const METRES_PER_DEGREE_LON = getMetresPerDegreeLon(MAIN_SQUARE.lat);
 /** Tour tests use a plane in metres, whose origin is the Main Square. */
 export function getPoint(eastM, northM = 0) {
   return {
- lat: MAIN_SQUARE.lat + northM / METRES_PER_DEGREE_LAT, lon: MAIN_SQUARE.lon + eastM / METRES_PER_DEGREE_LON };
+    lat: MAIN_SQUARE.lat + northM / METRES_PER_DEGREE_LAT,
+    lon: MAIN_SQUARE.lon + eastM / METRES_PER_DEGREE_LON,
+  };
 }
 
 /** The place's id and the name of its clip are both `name`. */

@@ -1,5 +1,5 @@
 import { movePoint } from '@/shared/geo';
-import { MAIN_SQUARE } from './records';
+import { MAIN_SQUARE } from '../records';
 
 /** The point `eastM` east and `northM` north of the Main Square. */
 export function createPoint(eastM, northM = 0) {

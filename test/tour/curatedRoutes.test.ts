@@ -1,10 +1,10 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { encodePolyline } from '@/shared/geo';
-import { createPlace, createRoute } from './records';
+import { createPlace, createRoute } from '../records';
 import { listOutcomes, MINUTE_MS, startTour } from './tourDriver';
 
-const SEED_DIRECTORY = resolve(__dirname, '../server/dev/seed');
+const SEED_DIRECTORY = resolve(__dirname, '../../server/dev/seed');
 const SPEED_KMH_BY_MODE = { walk: 5, bike: 18 };
 /** No starter clip is longer. Stops without one are spoken at the stand-in voice's rate. */
 const MAX_CLIP_DURATION_S = 30;

@@ -1,6 +1,6 @@
-import { createTestServices } from './createTestServices';
-import { createPage } from './mockApi';
-import { renderApp } from './renderApp';
+import { createTestServices } from '../createTestServices';
+import { createPage } from '../mockApi';
+import { renderApp } from '../renderApp';
 
 /** Renders a screen with `routeId` set, once the phone has stored `route`. */
 export async function renderRouteScreen(screenName, route, { replies = {}, ...options } = {}) {

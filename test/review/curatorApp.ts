@@ -1,6 +1,6 @@
-import { createTestServices } from './createTestServices';
-import { createErrorReply, createPage } from './mockApi';
-import { createPlace, createProfile } from './records';
+import { createTestServices } from '../createTestServices';
+import { createErrorReply, createPage } from '../mockApi';
+import { createPlace, createProfile } from '../records';
 
 export const AUDIO_UPLOAD = { path: 'uploaded.m4a', kind: 'audio', audioDurationS: 42 };
 export const UNAVAILABLE_REPLY = createErrorReply(503, 'service_unavailable');

@@ -4,8 +4,8 @@ import { createRouteService } from '@/features/routes';
 import { createRouteCopy } from '@/features/routes/services/routeConstructors';
 import { createSyncQueue } from '@/features/sync';
 import { createCoreServices } from '@/shared/services/coreServices';
-import { createStandInAdapters } from '../dev/standIns/createStandInAdapters';
-import { restartProcess } from '../dev/standIns/restartProcess';
+import { createStandInAdapters } from '../../dev/standIns/createStandInAdapters';
+import { restartProcess } from '../../dev/standIns/restartProcess';
 
 /** One phone's route service and sync queue. */
 export async function startRouteDevice(adapters, session) {

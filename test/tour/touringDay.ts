@@ -1,6 +1,6 @@
 import { measureLineLengthM, movePoint } from '@/shared/geo';
-import { createSeededRandom } from '../dev/replay/seededRandom';
-import { createLineCursor } from '../dev/preview/simulator/lineCursor';
+import { createSeededRandom } from '../../dev/replay/seededRandom';
+import { createLineCursor } from '../../dev/preview/simulator/lineCursor';
 
 const START_TIME_MS = Date.UTC(2026, 6, 4, 5);
 const MEAN_STOP_SPACING_M = 3000;

@@ -3,10 +3,10 @@ import { createPlaceService } from '@/features/places';
 import { createSyncQueue } from '@/features/sync';
 import { isWithinBounds } from '@/shared/geo';
 import { createCoreServices } from '@/shared/services/coreServices';
-import { createStandInAdapters } from '../dev/standIns/createStandInAdapters';
-import { restartProcess } from '../dev/standIns/restartProcess';
-import { createErrorReply, createMockApi, createPage } from './mockApi';
-import { createPlace, MAIN_SQUARE } from './records';
+import { createStandInAdapters } from '../../dev/standIns/createStandInAdapters';
+import { restartProcess } from '../../dev/standIns/restartProcess';
+import { createErrorReply, createMockApi, createPage } from '../mockApi';
+import { createPlace, MAIN_SQUARE } from '../records';
 
 export const DRAFT_PHOTO = { id: 'photo-1', uri: 'data:image/jpeg;base64,/9j/2Q==' };
 

@@ -1,3 +1,4 @@
+import { getDownloadId } from '@/features/offline/services/downloadSource';
 import { isWithinBounds, movePoint } from '@/shared/geo';
 import { createTestServices } from '../createTestServices';
 import { createPage } from '../mockApi';
@@ -53,7 +54,7 @@ export async function createDownloadApp(options = {}) {
     target,
     downloadService,
     getDownload: (queriedTarget = target) =>
-      downloadService.store.getState().downloads[downloadService.getDownloadId(queriedTarget)],
+      downloadService.store.getState().downloads[getDownloadId(queriedTarget)],
     getCachedPaths: () => mediaCache.listCachedPaths(),
     getRequestedPaths: () =>
       app.api.getRequests(MEDIA_ROUTE).map(({ path }) => path.replace('/media/', '')),

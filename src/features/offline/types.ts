@@ -68,7 +68,6 @@ export interface DownloadState {
 export interface DownloadService {
   store: StoreApi<DownloadState>;
   restoreState(): Promise<void>;
-  getDownloadId(target: DownloadTarget): string;
   /** Starts, resumes or refreshes a download. Never rejects: the outcome is in the store. */
   startDownload(target: DownloadTarget, options?: { isMeteredAllowed?: boolean }): Promise<void>;
   /** `startDownload` for a download that exists already. */

@@ -125,7 +125,6 @@ export function createDownloadService(dependencies: DownloadDependencies): Downl
 
   return {
     store,
-    getDownloadId,
     estimateDownload,
     cancelDownload: runner.cancelDownload,
     removeDownload: runner.removeDownload,

@@ -16,7 +16,7 @@ interface PinActions {
   movePinToPosition: () => void;
 }
 
-function isUsableFix(fix: LocationFix | null, nowMs: number): boolean {
+function canPositionPin(fix: LocationFix | null, nowMs: number): boolean {
   return (
     fix !== null && nowMs - fix.timeMs <= MAX_FIX_AGE_MS && fix.accuracyM <= MAX_FIX_ACCURACY_M
   );
@@ -32,7 +32,8 @@ export function usePinAtPosition({ setValue }: AddPlaceForm, hasChosenPoint: boo
   const showToast = useToast();
   const [isAwaitingFix, setIsAwaitingFix] = useState(
     () =>
-      !hasChosenPoint && !isUsableFix(locationService.store.getState().position, clock.getTimeMs()),
+      !hasChosenPoint &&
+      !canPositionPin(locationService.store.getState().position, clock.getTimeMs()),
   );
   useFocusEffect(locationService.watchPosition);
 
@@ -40,7 +41,7 @@ export function usePinAtPosition({ setValue }: AddPlaceForm, hasChosenPoint: boo
     if (!isAwaitingFix) return;
     return locationService.store.subscribe(({ position }) => {
       if (!position) return;
-      setIsAwaitingFix(!isUsableFix(position, clock.getTimeMs()));
+      setIsAwaitingFix(!canPositionPin(position, clock.getTimeMs()));
       setValue('point', position, { shouldValidate: true });
     });
   }, [isAwaitingFix, locationService, clock, setValue]);

@@ -10,7 +10,7 @@ import type { AudioDraft } from '../../types';
 import { ButtonRow } from '../ButtonRow';
 import { ErrorBanner } from '../ErrorBanner';
 import { SectionHeader } from '../SectionHeader';
-import { ClipPlayer } from './ClipPlayer';
+import { ClipPreview } from './ClipPreview';
 
 /** The status makes the player send the session, without which an unattached clip is not served. */
 function createPreviewPlace(place: Place, language: Language, upload: MediaUpload): Place {
@@ -52,7 +52,7 @@ export function AudioDraftPanel({
         <Badge tone="secondary" label={t(`common:languages.${language}`)} />
       </SectionHeader>
       {upload && (
-        <ClipPlayer place={createPreviewPlace(place, language, upload)} language={language} />
+        <ClipPreview place={createPreviewPlace(place, language, upload)} language={language} />
       )}
       <ErrorBanner title={t('draft.errorTitle')} error={error} />
       {isInvalidFileError(error) ? (

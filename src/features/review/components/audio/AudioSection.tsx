@@ -10,7 +10,7 @@ import { getOtherLanguage } from '../../services/placeContent';
 import { SectionHeader } from '../SectionHeader';
 import { AudioDraftPanel } from './AudioDraftPanel';
 import { AudioSourceButtons } from './AudioSourceButtons';
-import { ClipPlayer } from './ClipPlayer';
+import { ClipPreview } from './ClipPreview';
 import { RemoveAudioButton } from './RemoveAudioButton';
 
 /** Plays, records, uploads and removes a place's clip in each language. */
@@ -37,9 +37,9 @@ export function AudioSection({ place }: { place: Place }): ReactElement {
         />
       </SectionHeader>
       {audioPath ? (
-        <ClipPlayer key={audioPath} place={place} language={language}>
+        <ClipPreview key={audioPath} place={place} language={language}>
           <RemoveAudioButton placeId={place.id} language={language} />
-        </ClipPlayer>
+        </ClipPreview>
       ) : (
         <AppText variant="metadata" color="textSecondary">
           {t(otherAudioPath ? 'audio.missingInLanguage' : 'audio.missing')}

@@ -8,14 +8,14 @@ import { AppText, Banner, IconButton, ProgressBar } from '@/shared/components';
 import { spacing } from '@/shared/design/tokens';
 import { formatTimer } from '@/shared/i18n/format';
 
-interface ClipPlayerProps {
+interface ClipPreviewProps {
   place: Place;
   language: Language;
   /** A button at the end of the row. */
   children?: ReactNode;
 }
 
-export function ClipPlayer({ place, language, children }: ClipPlayerProps): ReactElement {
+export function ClipPreview({ place, language, children }: ClipPreviewProps): ReactElement {
   const { t } = useTranslation(['review', 'places']);
   const { isPlaying, positionS, progress, hasFailed, togglePreview } = usePlacePreview(
     place,

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { parseGpx } from '@/features/routes';
 import { movePoint } from '@/shared/geo';
+import { createRouteSteps } from './routeSteps';
 import { createEmail, expect, getSeedPlace, test } from './support';
 import { fetchCuratedRoutes, saveTripAlongRoute } from './tripSteps';
-import { endTour, openRoute, startOpenRoute } from './tourSteps';
+import { endTour, startOpenRoute } from './tourSteps';
 
 const ROUTE_NAME = 'The Royal Road';
 const firstStops = ['barbican', 'florian-gate', 'st-marys-basilica'].map(getSeedPlace);
@@ -18,7 +19,7 @@ test(
   { tag: '@acceptance-7' },
   async ({ page, phone, translate }) => {
     await phone.launchAsGuest({ position: routeStart });
-    await openRoute({ page, translate }, ROUTE_NAME);
+    await createRouteSteps(page, translate).openRoute('curated', ROUTE_NAME);
     await startOpenRoute({ page, translate });
     await phone.updateSettings({ isLocked: true });
     await phone.rideThrough([movePoint(routeStart, 300, 90)], 5);
@@ -48,7 +49,7 @@ test(
   { tag: '@acceptance-10' },
   async ({ page, phone, api, translate }) => {
     const email = await phone.launchSignedIn(createEmail(), { position: routeStart });
-    await openRoute({ page, translate }, ROUTE_NAME);
+    await createRouteSteps(page, translate).openRoute('curated', ROUTE_NAME);
     await startOpenRoute({ page, translate });
 
     await phone.updateSettings({ isAirplaneMode: true, isLocked: true });
@@ -78,7 +79,7 @@ test('a cold start in airplane mode shows the map, places, routes and trips', as
 }) => {
   const email = await phone.launchSignedIn();
   await saveTripAlongRoute(page, (await fetchCuratedRoutes(api))[0], { routeName: 'Morning Walk' });
-  await openRoute({ page, translate }, ROUTE_NAME);
+  await createRouteSteps(page, translate).openRoute('curated', ROUTE_NAME);
   await page.getByRole('button', { name: translate('offline:button.start') }).click();
   await page
     .getByRole('button', { name: translate('offline:estimate.confirm', { size: '' }) })
@@ -89,7 +90,7 @@ test('a cold start in airplane mode shows the map, places, routes and trips', as
   await phone.restartApp();
 
   await expect(page.getByText(getSeedPlace('cloth-hall').en.name)).toBeVisible();
-  await openRoute({ page, translate }, ROUTE_NAME);
+  await createRouteSteps(page, translate).openRoute('curated', ROUTE_NAME);
   await expect(
     page.getByRole('button', { name: translate('offline:button.complete'), exact: true }),
   ).toBeVisible();

@@ -1,7 +1,8 @@
 import { createLineIndex } from '@/shared/geo/lineIndex';
 import { movePoint } from '@/shared/geo';
+import { createRouteSteps } from './routeSteps';
 import { createEmail, expect, test } from './support';
-import { endTour, openRoute, startFreeRide, startOpenRoute } from './tourSteps';
+import { endTour, startFreeRide, startOpenRoute } from './tourSteps';
 
 // Each test rides in its own empty area, because published places stay for the rest of the run.
 const FREE_RIDE_START = { lat: 51.3, lon: 20.1 };
@@ -44,7 +45,7 @@ test(
       stopIds: places.map(({ id }) => id),
     });
     await phone.launchSignedIn(email, { position: QUEUE_START });
-    await openRoute({ page, translate }, route.name, 'own');
+    await createRouteSteps(page, translate).openRoute('own', route.name);
     await startOpenRoute({ page, translate });
 
     await phone.skipTime(120_000);

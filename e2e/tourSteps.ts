@@ -26,12 +26,6 @@ export async function endTour({ page, translate }) {
   await expect(endButton).toBeHidden();
 }
 
-export async function openRoute({ page, translate }, routeName, tab = 'curated') {
-  await page.getByRole('tab', { name: translate('tabs.Routes'), exact: true }).click();
-  await page.getByRole('tab', { name: translate(`routes:list.${tab}`) }).click();
-  await page.getByText(routeName, { exact: true }).click();
-}
-
 export async function startOpenRoute({ page, translate }) {
   await page.getByRole('button', { name: translate('routes:detail.start'), exact: true }).click();
   await startPreparedTour({ page, translate });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
+import { createRouteSteps } from '../routeSteps';
 import { expect, getSeedPlace, test } from '../support';
-import { openRoute } from '../tourSteps';
 import { completeDownload, fetchCuratedRoutes, saveTripAlongRoute } from '../tripSteps';
 
 async function openFromSettings(page, translate, titleKey) {
@@ -15,7 +15,7 @@ test('route download', async ({ page, phone, api, language, translate, captureSc
     name: translate('offline:estimate.confirm', { size: '' }),
   });
   await phone.launchAsGuest();
-  await openRoute({ page, translate }, getLocalizedName(route, language));
+  await createRouteSteps(page, translate).openRoute('curated', getLocalizedName(route, language));
   await page.getByRole('button', { name: translate('offline:button.start') }).click();
   await expect(confirmButton).toBeVisible();
   await captureScreen('downloads', 'route-size');

@@ -1,7 +1,8 @@
 import { movePoint } from '@/shared/geo';
+import { createRouteSteps } from '../routeSteps';
 import royalRoad from '../../server/dev/seed/routes/royal-road.json';
 import { createEmail, expect, getSeedPlace, test } from '../support';
-import { openRoute, startFreeRide, startOpenRoute, startPreparedTour } from '../tourSteps';
+import { startFreeRide, startOpenRoute, startPreparedTour } from '../tourSteps';
 
 const REMOTE_POINT = { lat: 52.9, lon: 21.9 };
 
@@ -11,7 +12,7 @@ function pressButton(page, name) {
 
 test('route tour', async ({ page, phone, language, translate, captureScreen }) => {
   await phone.launchAsGuest({ position: getSeedPlace('barbican') });
-  await openRoute({ page, translate }, royalRoad[language].name);
+  await createRouteSteps(page, translate).openRoute('curated', royalRoad[language].name);
   await pressButton(page, translate('routes:detail.start'));
   await expect(page.getByText(translate('offline:phases.complete.title'))).toBeVisible();
   await captureScreen('tour-preparation', 'filled');
@@ -111,7 +112,7 @@ test('longest tour', async ({ page, phone, api, translate, captureScreen }) => {
   }
   await api.createRoute(email, { name, stopIds, mode: 'bike' });
   await phone.launchSignedIn(email, { position: start });
-  await openRoute({ page, translate }, name, 'own');
+  await createRouteSteps(page, translate).openRoute('own', name);
   await startOpenRoute({ page, translate });
   await phone.skipTime(15_000);
   await captureScreen('active-tour', 'longest');

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { decodePolyline } from '@/shared/geo';
 import { getLocalizedName } from '@/shared/i18n/localizedName';
+import { createRouteSteps } from '../routeSteps';
 import { createEmail, expect, getSeedPlace, test } from '../support';
-import { endTour, openRoute, startOpenRoute } from '../tourSteps';
+import { endTour, startOpenRoute } from '../tourSteps';
 import { completeDownload, fetchCuratedRoutes, saveTripAlongRoute } from '../tripSteps';
 
 const LONGEST_NAME =
@@ -72,7 +73,7 @@ test('trip summary', async ({ page, phone, api, language, translate, captureScre
     .flatMap(({ polyline }) => decodePolyline(polyline));
   await phone.launchSignedIn(createEmail(), { position });
   await completeDownload(page, { kind: 'route', route });
-  await openRoute({ page, translate }, getLocalizedName(route, language));
+  await createRouteSteps(page, translate).openRoute('curated', getLocalizedName(route, language));
   await startOpenRoute({ page, translate });
   await phone.updateSettings({ isAirplaneMode: true, isLocked: true });
   await phone.rideThrough(points);

@@ -1,9 +1,13 @@
+import { globSync, readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { ApiError, zErrorCode } from '../api';
 import { createI18n } from './createI18n';
 import { describeError } from './describeError';
 import { englishResources } from './locales/en';
 import { polishResources } from './locales/pl';
 
+const SOURCE_DIRECTORY = resolve(__dirname, '../..');
+const NAMESPACE_PREFIX = /^\w+\./;
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 
 function flattenResources(resources, prefix = '') {
@@ -26,6 +30,20 @@ function listPlaceholders(text) {
     .join();
 }
 
+/** The literals in `source` that may be keys, as patterns in which a `${}` matches any text. */
+function listKeyPatterns(source) {
+  const keyPrefixes = [...source.matchAll(/keyPrefix: '([\w.]+)'/g)].map(
+    ([, prefix]) => `${prefix}.`,
+  );
+  const strings = source.matchAll(/'(?:\w+:)?([\w.]+)'/g);
+  const templates = source
+    .replace(/\$\{[^{}`]*\}/g, '*')
+    .matchAll(/`(?:\w+:)?([\w.*]*(?:\w\.|\.\w)[\w.*]*)`/g);
+  return [...strings, ...templates]
+    .flatMap(([, key]) => ['', ...keyPrefixes].map((prefix) => prefix + key))
+    .map((key) => key.replaceAll('.', '\\.').replaceAll('*', '.+'));
+}
+
 const englishTexts = new Map(flattenResources(englishResources));
 const polishTexts = new Map(flattenResources(polishResources));
 
@@ -39,6 +57,19 @@ test('Polish and English texts use the same placeholders', () => {
   );
 
   expect(mismatches).toEqual([]);
+});
+
+test('the source refers to every key', () => {
+  const patterns = globSync('**/*.{ts,tsx}', { cwd: SOURCE_DIRECTORY })
+    .filter((path) => !path.includes('.test.'))
+    .flatMap((path) => listKeyPatterns(readFileSync(resolve(SOURCE_DIRECTORY, path), 'utf8')));
+  const usedKeyPattern = new RegExp(`^(${[...new Set(patterns)].join('|')})$`);
+
+  const unusedKeys = listBaseKeys(englishTexts).filter(
+    (key) => !usedKeyPattern.test(key.replace(NAMESPACE_PREFIX, '')),
+  );
+
+  expect(unusedKeys).toEqual([]);
 });
 
 describe.each([

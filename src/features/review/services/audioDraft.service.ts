@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { findPlaceVersion } from '@/features/narration';
-import { type Language, type Place } from '@/shared/api';
+import type { Language, Place } from '@/shared/api';
 import { logUnexpectedError } from '@/shared/utils/errors';
 import type { AudioDraft, AudioDraftService, ReviewState } from '../types';
 import { createLocalFile, uploadFile, type UploadDependencies } from './fileUpload';
-import { type PlaceChanges } from './placeContent';
+import type { PlaceChanges } from './placeContent';
 
 interface AudioDraftDependencies extends UploadDependencies {
   store: StoreApi<ReviewState>;

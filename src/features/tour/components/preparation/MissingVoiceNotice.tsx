@@ -33,7 +33,12 @@ export function MissingVoiceNotice(): ReactElement | null {
 
   return (
     language && (
-      <Banner tone="warning" icon="account-voice-off" title={t(language)} message={t('message')} />
+      <Banner
+        tone="warning"
+        icon="account-voice-off"
+        title={t(`title.${language}`)}
+        message={t('message')}
+      />
     )
   );
 }

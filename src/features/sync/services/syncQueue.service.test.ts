@@ -68,6 +68,18 @@ describe('awaitAttempt', () => {
   });
 });
 
+test('awaitFirstAttempt resolves to waiting when the attempt exceeds its timeout', async () => {
+  const { adapters, queue, enqueueText } = await createTestQueue({
+    reply: () => new Promise(() => undefined),
+  });
+  await enqueueText('a');
+
+  const result = queue.awaitFirstAttempt('a');
+  await adapters.clock.advanceTime(10_000);
+
+  expect(await result).toEqual({ status: 'waiting' });
+});
+
 describe('ownership', () => {
   test("neither shows nor sends an account's items under another account", async () => {
     const testQueue = await createTestQueue({ isOnline: false });

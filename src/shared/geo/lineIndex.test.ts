@@ -33,10 +33,10 @@ test('a line without segments has no length and no passes', () => {
   expect([lineIndex.lengthM, lineIndex.findPasses(createPoint(0), 80)]).toEqual([0, []]);
 });
 
-test('the closest pass is at least as close as every vertex', () => {
+test('the closest pass is at least as close as every vertex', async () => {
   const offsetM = fc.integer({ min: -1000, max: 1000 });
   const point = fc.tuple(offsetM, offsetM).map(([eastM, northM]) => createPoint(eastM, northM));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(point, { minLength: 2, maxLength: 40 }), point, (line, target) => {
       const pass = createLineIndex(line).findClosestPass(target, 3000);
       const vertexDistancesM = line.map((vertex) => measureDistanceM(vertex, target));

@@ -19,8 +19,8 @@ const pointsArbitrary = fc.array(
   ),
 );
 
-test('decodes the points that it encoded', () => {
-  fc.assert(
+test('decodes the points that it encoded', async () => {
+  await fc.assert(
     fc.property(pointsArbitrary, (points) => {
       expect(decodeTrackFile(encodeTrackFile(points))).toEqual(points);
     }),
@@ -28,8 +28,8 @@ test('decodes the points that it encoded', () => {
   );
 });
 
-test('loses only the truncated point when recording continues after a kill', () => {
-  fc.assert(
+test('loses only the truncated point when recording continues after a kill', async () => {
+  await fc.assert(
     fc.property(pointsArbitrary, fc.nat(), pointsArbitrary, (points, offset, laterPoints) => {
       const text = encodeTrackFile(points);
       const length = offset % (text.length + 1);
@@ -45,9 +45,9 @@ test('loses only the truncated point when recording continues after a kill', () 
   );
 });
 
-test('skips a corrupt line between points', () => {
+test('skips a corrupt line between points', async () => {
   const lineArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.json());
-  fc.assert(
+  await fc.assert(
     fc.property(pointsArbitrary, lineArbitrary, pointsArbitrary, (points, line, laterPoints) => {
       const text = `${encodeTrackFile(points)}\n${line}${encodeTrackPoints(laterPoints)}`;
 

@@ -123,13 +123,13 @@ test('refuses a file truncated at any length', () => {
 describe('properties', () => {
   const seed = 1;
 
-  test('returns the coordinates that were written', () => {
+  test('returns the coordinates that were written', async () => {
     const coordinate = (limit) =>
       fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1e6);
     const points = fc.array(fc.record({ lat: coordinate(90), lon: coordinate(180) }), {
       minLength: 1,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(points, { minLength: 1 }), (lines) => {
         const { tracks } = parseText(
           createGpxText(lines.map((line) => createTrackXml(line)).join('')),
@@ -141,9 +141,9 @@ describe('properties', () => {
     );
   });
 
-  test('returns any name that was written as character references', () => {
+  test('returns any name that was written as character references', async () => {
     const names = fc.string({ unit: 'grapheme', minLength: 1 }).filter((name) => !/\s/.test(name));
-    fc.assert(
+    await fc.assert(
       fc.property(names, (name) => {
         const nameXml = [...name].map((character) => `&#${character.codePointAt(0)};`).join('');
 
@@ -153,7 +153,7 @@ describe('properties', () => {
     );
   });
 
-  test('throws only GpxError for a corrupted file', () => {
+  test('throws only GpxError for a corrupted file', async () => {
     const fragment = fc.oneof(
       fc.string(),
       fc.constantFrom(
@@ -165,7 +165,7 @@ describe('properties', () => {
         '<!DOCTYPE gpx [',
       ),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.nat(CLEAN_TEXT.length), fc.nat(20), fragment, (index, length, text) => {
         const corruptedText = CLEAN_TEXT.slice(0, index) + text + CLEAN_TEXT.slice(index + length);
 

@@ -12,7 +12,7 @@ import { useMapStyle } from './useMapStyle';
 
 interface AppMapProps extends Pick<
   MapViewProps,
-  'overlays' | 'camera' | 'onViewportChange' | 'onMapPress'
+  'overlays' | 'camera' | 'onViewportChange' | 'onGestureStart' | 'onMapPress'
 > {
   isInteractive?: boolean;
   /** Set it on a map that reaches under the status bar. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSyncItems } from '@/features/sync/ui';
-import { ConfirmSheet, ListRow, ListSection, useToast } from '@/shared/components';
+import { Banner, ConfirmSheet, ListRow, ListSection, useToast } from '@/shared/components';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useRootNavigation } from '@/shared/navigation/useRootNavigation';
 import { useAccountService } from '../hooks/useAccountService';

@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -10,6 +10,10 @@ jest.mock(
 configure({ asyncUtilTimeout: 10_000 });
 setUpTests();
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The library's own hook yields to the event loop before it unmounts, so the timers of lists and
+// of the tab navigator would update state outside act(). This hook is registered before that one.
+afterEach(cleanup);
 
 // Hermes has no Intl.PluralRules. Removing Node's makes the tests depend on the polyfill too.
 Reflect.deleteProperty(Intl, 'PluralRules');

@@ -1,3 +1,4 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { pressButton } from '@test/interactions';
 import { createRoute } from '@test/records';
 import { renderApp } from '@test/renderApp';
@@ -6,6 +7,8 @@ import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+const TAB_TIMER_LIMIT_MS = 50;
 
 const places = [createPlaceAt('Barbican', 400), createPlaceAt('Wawel', 1200)];
 const route = createRoute({ places });
@@ -16,6 +19,14 @@ async function renderTour({ travelledM = 10, ...options } = {}) {
   await app.travelTo(travelledM, 0);
   const { getCommitCount } = await renderApp('ActiveTour', { app: { services: app } });
   return { ...app, getCommitCount };
+}
+
+/** The tab navigator commits once after mounting, at the end of two chained real timers. */
+async function waitForTabTransition() {
+  await act(async () => {
+    await waitForTimeout(TAB_TIMER_LIMIT_MS);
+    await waitForTimeout(TAB_TIMER_LIMIT_MS);
+  });
 }
 
 test("shows a route's next stop, its distance and its direction", async () => {
@@ -112,6 +123,7 @@ test.each([
 
 test('nothing renders while the screen is locked', async () => {
   const app = await renderTour();
+  await waitForTabTransition();
   await act(async () => app.appStateMonitor.setForeground(false));
   const commitCount = app.getCommitCount();
 
@@ -122,6 +134,7 @@ test('nothing renders while the screen is locked', async () => {
 
 test('a fix causes one commit while the screen is on', async () => {
   const app = await renderTour();
+  await waitForTabTransition();
   await act(() => app.clock.advanceTime(1000));
   const commitCount = app.getCommitCount();
 

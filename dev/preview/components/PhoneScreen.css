@@ -92,3 +92,8 @@ body > div:not(#root, #simulator) div:not([role='button']):focus {
   font-weight: 600;
   cursor: pointer;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

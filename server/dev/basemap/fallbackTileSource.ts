@@ -18,6 +18,7 @@ export function createFallbackTileSource(): TileSource {
   return {
     // The street corners in layers/ were located on an OpenStreetMap rendering.
     attribution: 'Simplified map · © OSM contributors',
+    polishAttribution: 'Mapa uproszczona · © autorzy OSM',
     minZoom: 0,
     maxZoom: MAX_ZOOM,
     async getTile(coordinates) {

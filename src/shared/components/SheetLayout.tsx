@@ -117,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     padding: spacing.lg,
     paddingTop: spacing.xxl,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
   heading: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },

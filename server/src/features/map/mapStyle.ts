@@ -40,7 +40,7 @@ export function createMapStyle(
         tiles: [`${publicBaseUrl}/map/tiles/{z}/{x}/{y}`],
         minzoom: tileSource.minZoom,
         maxzoom: tileSource.maxZoom,
-        attribution: tileSource.attribution,
+        attribution: (language === 'pl' && tileSource.polishAttribution) || tileSource.attribution,
       },
     },
     layers: layers(SOURCE_ID, createBasemapFlavor(theme), { lang: language })

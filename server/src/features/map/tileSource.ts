@@ -13,6 +13,8 @@ export interface TileCoordinates {
 export interface TileSource {
   /** Credit for the data, shown on the map. May contain HTML links. */
   readonly attribution: string;
+  /** Replaces `attribution` in the Polish style. */
+  readonly polishAttribution?: string;
   readonly minZoom: number;
   /** Highest zoom that has tiles. Clients scale those tiles up beyond it. */
   readonly maxZoom: number;

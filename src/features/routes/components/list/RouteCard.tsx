@@ -27,7 +27,7 @@ export const RouteCard = memo(function RouteCard({
   const facts: [IconName, string][] = [
     [modeIcons[route.mode], t(`common:modes.${route.mode}`)],
     ['arrow-left-right', formatKilometres(route.distanceM, language)],
-    ['headphones', t('stopCount', { count: route.stops.length })],
+    ['headphones', t('list.shortStopCount', { count: route.stops.length })],
     ['clock-outline', formatQuantity(toDurationQuantity(estimateDurationS(route)))],
   ];
   const badges = (
@@ -58,9 +58,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    gap: spacing.xs,
+    padding: spacing.md,
   },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

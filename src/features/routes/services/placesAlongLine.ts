@@ -24,7 +24,7 @@ export interface PlaceAlongLine {
 
 /**
  * Where a stop belongs on a line that may pass it several times: the first pass on which it plays,
- * or else the first that is about as close as any.
+ * or else the first that is nearly the closest.
  */
 export function findStopPass(
   lineIndex: LineIndex,

@@ -29,7 +29,10 @@ export function TourDashboard({ tour }: { tour: ActiveTour }): ReactElement {
     <>
       <TourMap tour={tour} isExpanded={isMapExpanded} onExpandedChange={setIsMapExpanded} />
       <View style={styles.panel}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.details, isCompact && styles.compactDetails]}
+        >
           <WarningStrip warnings={tour.warnings} />
           <NextStopPanel tour={tour} isCompact={isCompact || isMapExpanded} onSkipStop={skipStop} />
           {!isMapExpanded && (
@@ -72,4 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   details: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.md },
+  compactDetails: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm },
 }));

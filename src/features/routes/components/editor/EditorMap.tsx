@@ -22,11 +22,16 @@ export function EditorMap({ stops, routeOverlays, camera, onPress }: EditorMapPr
   const hiddenPlaceIds = useMemo(() => stops.map(({ id }) => id), [stops]);
   const hasPins = !hasEnoughStops(stops);
   const pins = usePlaceOverlays({ viewport: hasPins ? viewport : null, hiddenPlaceIds });
-  // A cluster's count would be mistaken for a stop's number.
-  const pinOverlays = pins.overlays.map((overlay) => ({ ...overlay, clustering: undefined }));
+  // Beside a stop, a cluster's count would be mistaken for a stop's number.
+  const isClustered = stops.length === 0;
+  const pinOverlays = isClustered
+    ? pins.overlays
+    : pins.overlays.map((overlay) => ({ ...overlay, clustering: undefined }));
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
     <AppMap
+      // MapLibre fixes a source's clustering when it creates the source.
+      key={String(isClustered)}
       overlays={hasPins ? [...pinOverlays, ...routeOverlays] : routeOverlays}
       camera={camera}
       isInteractive={false}
